@@ -1,0 +1,3 @@
+export type AccountCallables = Record<never, never>;
+
+export type AccountErrorCode = never;

@@ -1,0 +1,3 @@
+export type AdminCallables = Record<never, never>;
+
+export type AdminErrorCode = never;

@@ -1,0 +1,3 @@
+export type ChatCallables = Record<never, never>;
+
+export type ChatErrorCode = never;

@@ -1,0 +1,3 @@
+export type DisputeCallables = Record<never, never>;
+
+export type DisputeErrorCode = never;

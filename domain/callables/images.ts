@@ -1,0 +1,3 @@
+export type ImageCallables = Record<never, never>;
+
+export type ImageErrorCode = never;

@@ -1,0 +1,3 @@
+export type PaymentCallables = Record<never, never>;
+
+export type PaymentErrorCode = never;

@@ -1,0 +1,3 @@
+export type SeatCallables = Record<never, never>;
+
+export type SeatErrorCode = never;

@@ -1,0 +1,3 @@
+export type TrackingCallables = Record<never, never>;
+
+export type TrackingErrorCode = never;

@@ -1,0 +1,129 @@
+import type {RouteStop, TripRequest} from './documents/trip';
+import {estimateTravelMs, type LatLng} from './geography';
+import {MINUTE_MS, SECOND_MS, type EpochMs} from './time';
+
+export const STOP_DURATION_MS = 20 * SECOND_MS;
+export const MAX_DETOUR_MS = 3 * MINUTE_MS;
+export const MAX_PICKUP_WAIT_MS = 10 * MINUTE_MS;
+
+export interface VehicleRoute {
+  position: LatLng;
+  now: EpochMs;
+  stops: RouteStop[];
+  seatCapacity: number;
+  roadDistanceFactor: number;
+}
+
+export type RoutableRequest = Pick<
+  TripRequest,
+  'id' | 'kind' | 'pickup' | 'dropoff' | 'seats' | 'isPoolable' | 'requestedAt'
+>;
+
+export interface RoutePlan {
+  stops: RouteStop[];
+  /** How much later the vehicle finishes its route. */
+  addedMs: number;
+  /** The seats that stay free on the fullest leg. */
+  freeSeatCount: number;
+}
+
+/** The arrival time at each stop. Consecutive stops at one landmark share one halt. */
+export function estimateArrivalTimes(route: VehicleRoute): EpochMs[] {
+  let time = route.now;
+  return route.stops.map((stop, index) => {
+    const previous = route.stops[index - 1]?.landmark;
+    if (previous?.id !== stop.landmark.id) {
+      time += previous ? STOP_DURATION_MS : 0;
+      time += estimateTravelMs(previous ?? route.position, stop.landmark, route.roadDistanceFactor);
+    }
+    return time;
+  });
+}
+
+function getPeakSeatCount(stops: RouteStop[]): number {
+  let seatCount = stops
+    .filter(stop => stop.boardedAt !== null)
+    .reduce((sum, stop) => sum + stop.seats, 0);
+  let peakSeatCount = seatCount;
+  for (const stop of stops) {
+    seatCount += stop.action === 'pickup' ? stop.seats : -stop.seats;
+    peakSeatCount = Math.max(peakSeatCount, seatCount);
+  }
+  return peakSeatCount;
+}
+
+function meetsTimeLimits(stops: RouteStop[], arrivalTimes: EpochMs[]): boolean {
+  const boardingTimes = new Map<string, EpochMs>();
+  return stops.every((stop, index) => {
+    const arrivalTime = arrivalTimes[index]!;
+    if (stop.action === 'pickup') {
+      boardingTimes.set(stop.tripId, arrivalTime + STOP_DURATION_MS);
+      return arrivalTime - stop.requestedAt <= MAX_PICKUP_WAIT_MS;
+    }
+    const boardingTime = stop.boardedAt ?? boardingTimes.get(stop.tripId)!;
+    return arrivalTime - boardingTime <= stop.directTravelMs + MAX_DETOUR_MS;
+  });
+}
+
+function createStops(request: RoutableRequest, roadDistanceFactor: number): [RouteStop, RouteStop] {
+  const stop = {
+    tripId: request.id,
+    tripKind: request.kind,
+    seats: request.seats,
+    isPoolable: request.isPoolable,
+    requestedAt: request.requestedAt,
+    directTravelMs: estimateTravelMs(request.pickup, request.dropoff, roadDistanceFactor),
+    boardedAt: null,
+  };
+  return [
+    {...stop, action: 'pickup', landmark: request.pickup},
+    {...stop, action: 'dropoff', landmark: request.dropoff},
+  ];
+}
+
+/** Every stop order that keeps `stops` in sequence and has `pickup` before `dropoff`. */
+function listInsertions(stops: RouteStop[], pickup: RouteStop, dropoff: RouteStop): RouteStop[][] {
+  const insertions: RouteStop[][] = [];
+  for (let pickupIndex = 0; pickupIndex <= stops.length; pickupIndex++) {
+    for (let dropoffIndex = pickupIndex; dropoffIndex <= stops.length; dropoffIndex++) {
+      insertions.push([
+        ...stops.slice(0, pickupIndex),
+        pickup,
+        ...stops.slice(pickupIndex, dropoffIndex),
+        dropoff,
+        ...stops.slice(dropoffIndex),
+      ]);
+    }
+  }
+  return insertions;
+}
+
+/**
+ * Returns the shortest route that also serves `request`, or null when the request does not fit.
+ * The detour and wait limits apply only to a vehicle that already has stops.
+ */
+export function planRoute(route: VehicleRoute, request: RoutableRequest): RoutePlan | null {
+  const isIdle = route.stops.length === 0;
+  if (!isIdle && !(request.isPoolable && route.stops.every(stop => stop.isPoolable))) {
+    return null;
+  }
+  const currentEndTime = estimateArrivalTimes(route).at(-1) ?? route.now;
+  const [pickup, dropoff] = createStops(request, route.roadDistanceFactor);
+  let bestPlan: RoutePlan | null = null;
+  for (const stops of listInsertions(route.stops, pickup, dropoff)) {
+    const freeSeatCount = route.seatCapacity - getPeakSeatCount(stops);
+    const arrivalTimes = estimateArrivalTimes({...route, stops});
+    const addedMs = arrivalTimes.at(-1)! - currentEndTime;
+    const isFeasible = freeSeatCount >= 0 && (isIdle || meetsTimeLimits(stops, arrivalTimes));
+    if (isFeasible && (bestPlan === null || addedMs < bestPlan.addedMs)) {
+      bestPlan = {stops, addedMs, freeSeatCount};
+    }
+  }
+  return bestPlan;
+}
+
+/** The number of other trips' stops that precede the drop-off of `tripId`. */
+export function countOtherStops(stops: RouteStop[], tripId: string): number {
+  const dropoffIndex = stops.findIndex(stop => stop.tripId === tripId && stop.action === 'dropoff');
+  return stops.slice(0, dropoffIndex).filter(stop => stop.tripId !== tripId).length;
+}
