@@ -1,0 +1,248 @@
+rules_version = '2';
+
+// Everything that no rule below allows is denied. The server bypasses these rules.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function isSignedIn() {
+      return request.auth != null;
+    }
+
+    function isUser(userId) {
+      return isSignedIn() && request.auth.uid == userId;
+    }
+
+    // Each look-up is billed, so rules test the cheap conditions first.
+    function isAdminOf(campusId) {
+      return isSignedIn() && campusId in get(/databases/$(database)/documents/admins/$(request.auth.uid)).data.campusIds;
+    }
+
+    function getUser(userId) {
+      return get(/databases/$(database)/documents/users/$(userId)).data;
+    }
+
+    function changesOnly(fields) {
+      return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields);
+    }
+
+    function hasCoordinates(data) {
+      return data.lat is number && data.lat >= -90 && data.lat <= 90
+        && data.lng is number && data.lng >= -180 && data.lng <= 180;
+    }
+
+    function isLocationFix(fix) {
+      return hasCoordinates(fix)
+        && fix.accuracyMeters is number && fix.accuracyMeters >= 0
+        && fix.recordedAt is timestamp;
+    }
+
+    // Accounts
+
+    match /users/{userId} {
+      allow read: if isUser(userId) || isAdminOf(resource.data.campusId);
+
+      match /{collection}/{documentId} {
+        allow read: if isUser(userId)
+          && collection in ['activity', 'earnings', 'earningDays', 'feedback', 'notifications', 'bankAccounts'];
+      }
+
+      match /bankAccounts/{accountId} {
+        allow read: if isAdminOf(getUser(userId).campusId);
+      }
+
+      match /notifications/{notificationId} {
+        allow update: if isUser(userId)
+          && changesOnly(['readAt'])
+          && request.resource.data.readAt == request.time;
+      }
+    }
+
+    match /vehicles/{userId} {
+      allow read: if isUser(userId) || isAdminOf(resource.data.campusId);
+    }
+
+    match /admins/{userId} {
+      allow get: if isUser(userId);
+    }
+
+    match /auditLog/{entryId} {
+      allow read: if isAdminOf(resource.data.campusId);
+    }
+
+    // Campuses
+
+    match /campuses/{campusId} {
+      allow read: if isSignedIn();
+
+      match /landmarks/{landmarkId} {
+        allow read: if isSignedIn();
+      }
+    }
+
+    // Money
+
+    match /wallets/{userId} {
+      allow read: if isUser(userId) || isAdminOf(resource.data.campusId);
+
+      match /transactions/{rowId} {
+        allow read: if isUser(userId)
+          || isAdminOf(get(/databases/$(database)/documents/wallets/$(userId)).data.campusId);
+      }
+    }
+
+    match /holds/{holdId} {
+      allow read: if isUser(resource.data.payerId) || isAdminOf(resource.data.campusId);
+    }
+
+    // Rides and deliveries
+
+    function canReadTrip() {
+      return isUser(resource.data.requesterId)
+        || isUser(resource.data.driverId)
+        || isAdminOf(resource.data.campusId);
+    }
+
+    // The server creates a location document on acceptance and deletes it when the trip ends,
+    // so its existence proves that the trip is active without a billed look-up of the trip.
+    function canReadTripLocation(driverId) {
+      return resource != null && (isUser(driverId) || isUser(resource.data.requesterId));
+    }
+
+    function canUpdateTripLocation(driverId) {
+      let fix = request.resource.data.fix;
+      return isUser(driverId)
+        && changesOnly(['fix', 'updatedAt'])
+        && request.resource.data.updatedAt == request.time
+        && fix.keys().hasOnly(['lat', 'lng', 'accuracyMeters', 'recordedAt'])
+        && isLocationFix(fix)
+        && (resource.data.fix == null || fix.recordedAt > resource.data.fix.recordedAt);
+    }
+
+    match /rides/{tripId} {
+      allow read: if canReadTrip();
+
+      match /secrets/pins {
+        allow get: if isUser(resource.data.requesterId);
+      }
+
+      match /driverLoc/{driverId} {
+        allow get: if canReadTripLocation(driverId);
+        allow update: if canUpdateTripLocation(driverId);
+      }
+    }
+
+    match /deliveries/{tripId} {
+      allow read: if canReadTrip();
+
+      match /secrets/pins {
+        allow get: if isUser(resource.data.requesterId);
+      }
+
+      match /driverLoc/{driverId} {
+        allow get: if canReadTripLocation(driverId);
+        allow update: if canUpdateTripLocation(driverId);
+      }
+    }
+
+    function isApprovedDriverOf(campusId) {
+      let user = getUser(request.auth.uid);
+      return user.campusId == campusId
+        && user.driverStatus == 'approved'
+        && user.idStatus == 'verified'
+        && !user.isSuspended;
+    }
+
+    match /tripRequests/{tripId} {
+      allow read: if isSignedIn() && isApprovedDriverOf(resource.data.campusId);
+    }
+
+    // The server creates the document when it sets the driver online, so only updates are allowed.
+    match /driverPresence/{driverId} {
+      allow read: if isUser(driverId) || isAdminOf(resource.data.campusId);
+      allow update: if isUser(driverId)
+        && changesOnly(['lat', 'lng', 'accuracyMeters', 'recordedAt', 'updatedAt'])
+        && request.resource.data.updatedAt == request.time
+        && isLocationFix(request.resource.data);
+    }
+
+    match /driverRoutes/{driverId} {
+      allow get: if isUser(driverId);
+    }
+
+    // Disputes
+
+    match /disputes/{disputeId} {
+      allow read: if isUser(resource.data.payerId)
+        || isUser(resource.data.driverId)
+        || isAdminOf(resource.data.campusId);
+    }
+
+    match /reports/{reportId} {
+      allow read: if isUser(resource.data.reporterId) || isAdminOf(resource.data.campusId);
+    }
+
+    // Gateway payments
+
+    match /topups/{topupId} {
+      allow read: if isUser(resource.data.userId) || isAdminOf(resource.data.campusId);
+    }
+
+    match /withdrawals/{withdrawalId} {
+      allow read: if isUser(resource.data.userId) || isAdminOf(resource.data.campusId);
+    }
+
+    match /balanceRequests/{userId} {
+      allow read: if isUser(userId) || isAdminOf(resource.data.campusId);
+    }
+
+    match /paymentAlerts/{alertId} {
+      allow read: if isAdminOf(resource.data.campusId);
+    }
+
+    // Inter-city offers and event shuttles
+
+    match /events/{eventId} {
+      allow read: if isSignedIn();
+    }
+
+    match /departures/{departureId} {
+      allow read: if isSignedIn();
+    }
+
+    match /seatBookings/{bookingId} {
+      allow read: if isUser(resource.data.userId)
+        || isUser(resource.data.driverId)
+        || isAdminOf(resource.data.campusId);
+
+      match /secrets/pin {
+        allow get: if isUser(resource.data.userId);
+      }
+    }
+
+    // Images
+
+    function canReadImage(image) {
+      return isSignedIn()
+        && (request.auth.uid == image.ownerId
+          || request.auth.uid in image.viewerIds
+          || (image.isVisibleToAdmins && isAdminOf(image.campusId)));
+    }
+
+    function getImage(imageId) {
+      return get(/databases/$(database)/documents/images/$(imageId)).data;
+    }
+
+    match /images/{imageId} {
+      allow get: if canReadImage(resource.data);
+
+      match /content/{size} {
+        allow get: if canReadImage(getImage(imageId));
+      }
+    }
+
+    // Chat
+
+    match /conversations/{conversationId} {
+      allow read: if isSignedIn() && request.auth.uid in resource.data.memberIds;
+    }
+  }
+}

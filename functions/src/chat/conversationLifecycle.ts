@@ -1,0 +1,57 @@
+import {getBookingKey, type BookingReference} from '@domain/documents/booking';
+import {chatPaths} from '@domain/documents/chat';
+import type {DriverSummary} from '@domain/documents/user';
+import {DAY_MS} from '@domain/time';
+import type {StoreTransaction} from '../core/StoreTransaction';
+
+export interface NewConversation extends BookingReference {
+  campusId: string;
+  customerId: string;
+  customerName: string;
+  driverId: string;
+  driver: DriverSummary;
+  routeDescription: string;
+}
+
+/** The id includes the driver, so a trip's next driver gets a new conversation. */
+export function openConversation(transaction: StoreTransaction, details: NewConversation): string {
+  const {refType, refId, campusId, customerId, customerName, driverId, driver} = details;
+  const {colour, make, plate} = driver.vehicle;
+  const id = `${getBookingKey(details)}-${driverId}`;
+  transaction.set(chatPaths.conversation(id), {
+    id,
+    refType,
+    refId,
+    campusId,
+    memberIds: [customerId, driverId],
+    names: {[customerId]: customerName, [driverId]: driver.name},
+    driverId,
+    vehicleDescription: `${colour} ${make} · ${plate}`,
+    routeDescription: details.routeDescription,
+    readOnlyAt: null,
+    createdAt: transaction.now,
+  });
+  return id;
+}
+
+/** Call when the booking ends; the conversation turns read-only 24 hours later. */
+export function scheduleConversationClose(
+  transaction: StoreTransaction,
+  conversationId: string,
+): void {
+  transaction.update(chatPaths.conversation(conversationId), {
+    readOnlyAt: transaction.now + DAY_MS,
+  });
+}
+
+/** Call when the driver gives the booking up: only the customer can still read it. */
+export function removeConversationDriver(
+  transaction: StoreTransaction,
+  conversationId: string,
+  customerId: string,
+): void {
+  transaction.update(chatPaths.conversation(conversationId), {
+    memberIds: [customerId],
+    readOnlyAt: transaction.now,
+  });
+}
