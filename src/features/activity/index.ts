@@ -1,0 +1,3 @@
+export function ActivityTab(): null {
+  return null;
+}

@@ -1,0 +1,2 @@
+export {IdNumberField, useIdNumberError} from './components/IdNumberField';
+export {OnboardingNavigator, SignInNavigator} from './navigators';

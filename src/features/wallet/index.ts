@@ -1,0 +1,7 @@
+import type {FeatureScreens} from '@/shared/navigation';
+
+export const walletScreens: FeatureScreens = {};
+
+export function WalletTab(): null {
+  return null;
+}

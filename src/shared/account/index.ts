@@ -1,0 +1,2 @@
+export {AccountContext, useAccount, useWallet, type SignedInAccount} from './accountContext';
+export {useLandmarks} from './useLandmarks';

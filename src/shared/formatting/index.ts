@@ -1,0 +1,2 @@
+export {createDateFormatters, formatMinutesAndSeconds, toDisplayMinutes} from './dates';
+export {useFormatters, type Formatters} from './useFormatters';

@@ -1,0 +1,5 @@
+import type {AccountErrorCode} from '@domain/callables/account';
+
+export const accountStrings = {};
+
+export const accountErrorStrings: Record<AccountErrorCode, string> = {};

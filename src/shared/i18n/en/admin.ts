@@ -1,0 +1,5 @@
+import type {AdminErrorCode} from '@domain/callables/admin';
+
+export const adminStrings = {};
+
+export const adminErrorStrings: Record<AdminErrorCode, string> = {};

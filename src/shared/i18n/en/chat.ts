@@ -1,0 +1,5 @@
+import type {ChatErrorCode} from '@domain/callables/chat';
+
+export const chatStrings = {};
+
+export const chatErrorStrings: Record<ChatErrorCode, string> = {};

@@ -1,0 +1,5 @@
+import type {TrackingErrorCode} from '@domain/callables/tracking';
+
+export const trackingStrings = {};
+
+export const trackingErrorStrings: Record<TrackingErrorCode, string> = {};

@@ -1,0 +1,5 @@
+import type {PaymentErrorCode} from '@domain/callables/payments';
+
+export const walletStrings = {};
+
+export const paymentErrorStrings: Record<PaymentErrorCode, string> = {};

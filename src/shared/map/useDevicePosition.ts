@@ -1,0 +1,49 @@
+import {useEffect, useState} from 'react';
+import {AppState} from 'react-native';
+import {useIsFocused} from '@react-navigation/native';
+import {useDependencies, type DevicePosition} from '@/di';
+import {useServices} from '../services';
+import type {StoredKey} from '../storage/LocalStore';
+
+const HAS_ASKED_KEY: StoredKey<boolean> = {
+  scope: 'device',
+  name: 'hasAskedForLocation',
+  defaultValue: false,
+};
+
+/**
+ * One position each time the screen gains focus or the app returns; null without permission or a
+ * fix. It asks for permission once per installation.
+ */
+export function useDevicePosition(): DevicePosition | null {
+  const {location, crashReporter} = useDependencies();
+  const {localStore} = useServices();
+  const isFocused = useIsFocused();
+  const [position, setPosition] = useState<DevicePosition | null>(null);
+
+  useEffect(() => {
+    if (!isFocused) {
+      return;
+    }
+    async function readPosition(): Promise<DevicePosition | null> {
+      let permission = await location.getPermission();
+      if (permission === 'denied' && !localStore.get(HAS_ASKED_KEY)) {
+        localStore.set(HAS_ASKED_KEY, true);
+        permission = await location.requestPermission();
+      }
+      return permission === 'granted' ? location.getPosition() : null;
+    }
+    function refreshPosition(): void {
+      readPosition().then(setPosition, error => crashReporter.recordError(error, 'readPosition'));
+    }
+    refreshPosition();
+    const subscription = AppState.addEventListener('change', state => {
+      if (state === 'active') {
+        refreshPosition();
+      }
+    });
+    return () => subscription.remove();
+  }, [isFocused, location, localStore, crashReporter]);
+
+  return position;
+}

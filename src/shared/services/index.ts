@@ -1,0 +1,2 @@
+export type {AppServices} from './createServices';
+export {useIsOnline, useNow, useServices} from './useServices';
