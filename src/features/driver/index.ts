@@ -14,3 +14,10 @@ export function EarningsTab(): null {
 export function DriverProvider({children}: {children: ReactNode}): ReactNode {
   return children;
 }
+
+export function DriverStopPill(): null {
+  return null;
+}
+
+export {ModeSwitchPill} from './components/ModeSwitchPill';
+export {useModeSwitch} from './hooks/useModeSwitch';
