@@ -7,13 +7,16 @@ import {FieldFrame, useFieldStyles, type FieldMessages} from './FieldFrame';
 
 export interface TextFieldProps extends FieldMessages, Omit<TextInputProps, 'style'> {
   icon?: IconName;
+  /** Looks focused although the keyboard is closed. */
+  isHighlighted?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
 }
 
 export function TextField(props: TextFieldProps): ReactElement {
-  const {label, isLabelHidden, hint, error, icon, leading, trailing, ...inputProps} = props;
+  const {label, isLabelHidden, hint, error, icon, isHighlighted, leading, trailing, ...inputProps} =
+    props;
   const fieldStyles = useFieldStyles();
   const styles = useStyles();
   const palette = usePalette();
@@ -22,7 +25,11 @@ export function TextField(props: TextFieldProps): ReactElement {
   return (
     <FieldFrame label={label} isLabelHidden={isLabelHidden} hint={hint} error={error}>
       <View
-        style={[fieldStyles.box, isFocused && fieldStyles.focused, !!error && fieldStyles.invalid]}>
+        style={[
+          fieldStyles.box,
+          (isFocused || isHighlighted) && fieldStyles.focused,
+          !!error && fieldStyles.invalid,
+        ]}>
         {icon && <Icon name={icon} size={20} color="muted" />}
         {leading}
         <TextInput

@@ -1,0 +1,3 @@
+export {LandmarkField} from './components/LandmarkField';
+export {LandmarkList} from './components/LandmarkList';
+export {findNearbyLandmark, searchLandmarks, toLandmarkPins} from './landmarkSelection';
