@@ -12,21 +12,33 @@ export interface Wallet {
   held: MinorUnits;
   /** Corrections that `available` could not cover. Later credits repay it first. */
   debt: MinorUnits;
-  /** The number of rows written so far. */
+  /** The number of row writes so far. */
   rowCount: number;
+  /** False from each change until the reconciliation job has checked the wallet. */
+  isReconciled: boolean;
   updatedAt: EpochMs;
 }
 
-export type LedgerKind =
-  'topup' | 'hold' | 'release' | 'refund' | 'payout' | 'withdrawal' | 'fee' | 'correction';
-export type LedgerStatus = 'pending' | 'success' | 'failed';
+export const LEDGER_KINDS = [
+  'topup',
+  'hold',
+  'release',
+  'refund',
+  'fee',
+  'payout',
+  'withdrawal',
+  'correction',
+] as const;
+export type LedgerKind = (typeof LEDGER_KINDS)[number];
+export const LEDGER_STATUSES = ['success', 'pending', 'failed'] as const;
+export type LedgerStatus = (typeof LEDGER_STATUSES)[number];
 export type LedgerReferenceType = BookingType | 'topup' | 'withdrawal';
 
 /** One entry of a wallet's history. */
 export interface LedgerRow {
   id: string;
   walletId: string;
-  /** The 1-based position in the wallet's history; it orders rows that share `createdAt`. */
+  /** Increases with each row write of the wallet; it orders rows that share `createdAt`. */
   sequence: number;
   kind: LedgerKind;
   status: LedgerStatus;
@@ -47,11 +59,13 @@ export interface LedgerRow {
   createdAt: EpochMs;
 }
 
-/** How a hold was divided. The three amounts sum to the hold's `amount`. */
+/** How a hold was divided. The first three amounts sum to the hold's `amount`. */
 export interface HoldResolution {
   releasedAmount: MinorUnits;
   feeAmount: MinorUnits;
   refundedAmount: MinorUnits;
+  /** What disputes have since moved from the payee back to the payer. */
+  reversedAmount: MinorUnits;
   payeeId: string | null;
   resolvedAt: EpochMs;
 }
@@ -68,6 +82,18 @@ export interface Hold extends BookingReference {
   isFrozen: boolean;
   resolution: HoldResolution | null;
   createdAt: EpochMs;
+}
+
+/** What the payee received from `hold` and still has. Zero while the hold is open. */
+export function getReversibleAmount({resolution}: Hold): MinorUnits {
+  return resolution
+    ? resolution.releasedAmount + resolution.feeAmount - resolution.reversedAmount
+    : 0;
+}
+
+/** The id of the row of a top-up or withdrawal. */
+export function getPaymentRowId(refType: 'topup' | 'withdrawal', refId: string): string {
+  return `${refType}-${refId}`;
 }
 
 export const ledgerPaths = {

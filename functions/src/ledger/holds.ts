@@ -117,6 +117,7 @@ export async function resolveHold(
       releasedAmount: share?.kind === 'release' ? payeeAmount : 0,
       feeAmount: share?.kind === 'fee' ? payeeAmount : 0,
       refundedAmount,
+      reversedAmount: 0,
       payeeId: share && payeeAmount > 0 ? share.payeeId : null,
       resolvedAt: transaction.now,
     },

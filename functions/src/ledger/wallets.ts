@@ -27,6 +27,7 @@ export function createWallet(transaction: StoreTransaction, userId: string, camp
     held: 0,
     debt: 0,
     rowCount: 0,
+    isReconciled: true,
     updatedAt: transaction.now,
   });
 }
@@ -82,7 +83,18 @@ export async function postLedgerRow(
   transaction.update(ledgerPaths.wallet(userId), {
     ...balances,
     rowCount: row.sequence,
+    isReconciled: false,
     updatedAt: transaction.now,
   });
   return row;
+}
+
+/** Updates the status of a top-up's or withdrawal's row. No amount or balance changes. */
+export function setRowStatus(
+  transaction: StoreTransaction,
+  userId: string,
+  rowId: string,
+  status: LedgerStatus,
+): void {
+  transaction.update(ledgerPaths.row(userId, rowId), {status});
 }
