@@ -4,7 +4,16 @@ import type {StoreTransaction} from '../core/StoreTransaction';
 
 export type ImageAudience = Pick<StoredImage, 'viewerIds' | 'isVisibleToAdmins'>;
 
-/** Keeps an uploaded image of `ownerId` from expiring and sets who else can read it. */
+export function assertImageOwner(image: StoredImage, userId: string): void {
+  if (image.ownerId !== userId) {
+    throw new OyenkoError('permissionDenied', `User ${userId} does not own image ${image.id}.`);
+  }
+}
+
+/**
+ * Keeps an uploaded image of `ownerId` from expiring and adds `audience` to its readers. Earlier
+ * readers stay, so that attaching a photo elsewhere cannot hide it as evidence.
+ */
 export async function attachImage(
   transaction: StoreTransaction,
   imageId: string,
@@ -12,10 +21,12 @@ export async function attachImage(
   audience: ImageAudience,
 ): Promise<void> {
   const image = await transaction.getRequired(imagePaths.image(imageId));
-  if (image.ownerId !== ownerId) {
-    throw new OyenkoError('permissionDenied', `User ${ownerId} does not own image ${imageId}.`);
-  }
-  transaction.update(imagePaths.image(imageId), {...audience, expiresAt: null});
+  assertImageOwner(image, ownerId);
+  transaction.update(imagePaths.image(imageId), {
+    viewerIds: [...new Set([...image.viewerIds, ...audience.viewerIds])],
+    isVisibleToAdmins: image.isVisibleToAdmins || audience.isVisibleToAdmins,
+    expiresAt: null,
+  });
 }
 
 export function setImageViewers(
