@@ -24,6 +24,10 @@ service cloud.firestore {
       return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields);
     }
 
+    function isDocumentId(value) {
+      return value is string && value.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,127}');
+    }
+
     function hasCoordinates(data) {
       return data.lat is number && data.lat >= -90 && data.lat <= 90
         && data.lng is number && data.lng >= -180 && data.lng <= 180;
@@ -43,6 +47,10 @@ service cloud.firestore {
       match /{collection}/{documentId} {
         allow read: if isUser(userId)
           && collection in ['activity', 'earnings', 'earningDays', 'feedback', 'notifications', 'bankAccounts'];
+      }
+
+      match /chat/unread {
+        allow get: if isUser(userId);
       }
 
       match /bankAccounts/{accountId} {
@@ -171,13 +179,13 @@ service cloud.firestore {
     // Disputes
 
     match /disputes/{disputeId} {
-      allow read: if isUser(resource.data.payerId)
-        || isUser(resource.data.driverId)
+      allow read: if (isSignedIn() && request.auth.uid in resource.data.partyIds)
         || isAdminOf(resource.data.campusId);
     }
 
+    // An admin can be the reported party, so admins read reports through a callable.
     match /reports/{reportId} {
-      allow read: if isUser(resource.data.reporterId) || isAdminOf(resource.data.campusId);
+      allow read: if isUser(resource.data.reporterId);
     }
 
     // Gateway payments
@@ -241,8 +249,64 @@ service cloud.firestore {
 
     // Chat
 
+    function getConversation(conversationId) {
+      return get(/databases/$(database)/documents/conversations/$(conversationId)).data;
+    }
+
+    function isMemberOf(conversation) {
+      return request.auth.uid in conversation.memberIds;
+    }
+
+    function acceptsMessageFromUser(conversation) {
+      return isMemberOf(conversation)
+        && (conversation.readOnlyAt == null || request.time < conversation.readOnlyAt);
+    }
+
+    function hasMessageFields(message, contentFields) {
+      let fields = ['id', 'conversationId', 'senderId', 'sentAt', 'readAt', 'kind'].concat(contentFields);
+      return message.keys().hasOnly(fields) && message.keys().hasAll(fields);
+    }
+
+    function isTextMessage(message) {
+      return message.kind == 'text'
+        && hasMessageFields(message, ['body'])
+        && message.body is string
+        && message.body.size() <= 2000
+        && message.body.trim().size() > 0;
+    }
+
+    function isImageMessage(message) {
+      return message.kind == 'image'
+        && hasMessageFields(message, ['imageId'])
+        && isDocumentId(message.imageId)
+        && getImage(message.imageId).ownerId == request.auth.uid;
+    }
+
+    function isLocationMessage(message) {
+      return message.kind == 'location'
+        && hasMessageFields(message, ['lat', 'lng', 'landmarkName'])
+        && hasCoordinates(message)
+        && (message.landmarkName == null
+          || (message.landmarkName is string && message.landmarkName.size() <= 80));
+    }
+
     match /conversations/{conversationId} {
-      allow read: if isSignedIn() && request.auth.uid in resource.data.memberIds;
+      allow read: if isSignedIn() && isMemberOf(resource.data);
+
+      // A second write of the same id is an update, which is denied, so a message is stored once.
+      match /messages/{messageId} {
+        allow read: if isSignedIn() && isMemberOf(getConversation(conversationId));
+        allow create: if isUser(request.resource.data.senderId)
+          && isDocumentId(messageId)
+          && request.resource.data.id == messageId
+          && request.resource.data.conversationId == conversationId
+          && request.resource.data.sentAt == request.time
+          && request.resource.data.readAt == null
+          && (isTextMessage(request.resource.data)
+            || isLocationMessage(request.resource.data)
+            || isImageMessage(request.resource.data))
+          && acceptsMessageFromUser(getConversation(conversationId));
+      }
     }
   }
 }

@@ -1,4 +1,4 @@
-import type {CollectionPath} from '../paths';
+import type {CollectionPath, DocumentPath} from '../paths';
 import type {EpochMs} from '../time';
 import type {TripReference} from './trip';
 
@@ -19,8 +19,19 @@ export interface InboxNotification {
   target: NotificationTarget;
   createdAt: EpochMs;
   readAt: EpochMs | null;
+  /** A TTL policy deletes the notification at this time. */
+  expiresAt: EpochMs;
+}
+
+/** Server only. */
+export interface PushDevice {
+  token: string;
+  updatedAt: EpochMs;
 }
 
 export const notificationPaths = {
   inbox: (userId: string): CollectionPath<InboxNotification> => `users/${userId}/notifications`,
+  notification: (userId: string, notificationId: string): DocumentPath<InboxNotification> =>
+    `users/${userId}/notifications/${notificationId}`,
+  device: (userId: string): DocumentPath<PushDevice> => `users/${userId}/devices/current`,
 };

@@ -1,3 +1,4 @@
+import {onDocumentCreated} from 'firebase-functions/firestore';
 import {
   HttpsError,
   onCall,
@@ -13,7 +14,7 @@ import {FUNCTIONS_REGION, type CallableReply} from '@domain/callables/common';
 import {OyenkoError} from '@domain/errors';
 import type {ServerDependencies} from './core/dependencies';
 import {invokeCallable, type AnyCallableDefinition} from './core/invokeCallable';
-import {callableDefinitions, httpEndpoints, scheduledJobs} from './modules';
+import {callableDefinitions, creationTriggers, httpEndpoints, scheduledJobs} from './modules';
 
 export interface DeploymentOptions {
   secrets?: GlobalOptions['secrets'];
@@ -81,6 +82,11 @@ export function createFunctions(
   for (const [name, job] of Object.entries(scheduledJobs)) {
     functions[name] = onSchedule({...options, schedule: job.schedule, timeoutSeconds: 540}, () =>
       job.run(getDependencies()),
+    );
+  }
+  for (const [name, {document, run}] of Object.entries(creationTriggers)) {
+    functions[name] = onDocumentCreated({...options, document, retry: true}, event =>
+      run(getDependencies(), event.params),
     );
   }
   return functions;

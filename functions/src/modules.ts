@@ -4,7 +4,7 @@ import {adminModule} from './admin/module';
 import {signInModule} from './auth/module';
 import {chatModule} from './chat/module';
 import type {AnyCallableDefinition} from './core/invokeCallable';
-import type {HttpEndpoint, ScheduledJob} from './core/serverModule';
+import type {CreationTrigger, HttpEndpoint, ScheduledJob} from './core/serverModule';
 import {disputeModule} from './disputes/module';
 import {imageModule} from './images/module';
 import {paymentModule} from './payments/module';
@@ -38,4 +38,9 @@ export const scheduledJobs: Record<string, ScheduledJob> = Object.assign(
 export const httpEndpoints: Record<string, HttpEndpoint> = Object.assign(
   {},
   ...modules.map(module => module.endpoints),
+);
+
+export const creationTriggers: Record<string, CreationTrigger> = Object.assign(
+  {},
+  ...modules.map(module => module.triggers),
 );

@@ -28,6 +28,7 @@ export function openConversation(transaction: StoreTransaction, details: NewConv
     driverId,
     vehicleDescription: `${colour} ${make} · ${plate}`,
     routeDescription: details.routeDescription,
+    typing: {},
     readOnlyAt: null,
     createdAt: transaction.now,
   });

@@ -54,6 +54,14 @@ export type HttpEndpoint = (
   response: Response,
 ) => Promise<void>;
 
+/** Runs when a document is created, whoever wrote it. */
+export interface CreationTrigger {
+  /** A document path with `{name}` wildcards. */
+  document: string;
+  /** `params` holds the wildcards' values. Events repeat, and a failure is retried. */
+  run(dependencies: ServerDependencies, params: Record<string, string>): Promise<void>;
+}
+
 /** Everything that one directory of `functions/src` deploys. */
 export interface ServerModule<ModuleCallables> {
   callables: {
@@ -63,4 +71,5 @@ export interface ServerModule<ModuleCallables> {
   };
   jobs?: Record<string, ScheduledJob>;
   endpoints?: Record<string, HttpEndpoint>;
+  triggers?: Record<string, CreationTrigger>;
 }

@@ -1,7 +1,7 @@
 import type {FeatureScreens} from '@/shared/navigation';
+import {NotificationListScreen} from './screens/NotificationListScreen';
 
-export const notificationScreens: FeatureScreens = {};
+export {NotificationBanner} from './components/NotificationBanner';
+export {NotificationBell} from './components/NotificationBell';
 
-export function NotificationBanner(): null {
-  return null;
-}
+export const notificationScreens: FeatureScreens = {Notifications: NotificationListScreen};
