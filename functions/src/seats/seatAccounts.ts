@@ -1,0 +1,73 @@
+import {seatPaths} from '@domain/documents/seats';
+import type {DriverSummary, PartySummary} from '@domain/documents/user';
+import {
+  queryActiveDepartures,
+  queryDriverBookings,
+  queryEndedDepartures,
+  queryPassengerBookings,
+} from '@domain/queries/seats';
+import {isAwaitingDeparture} from '@domain/seatRules';
+import type {ServerDependencies} from '../core/dependencies';
+import type {DocumentStore} from '../core/DocumentStore';
+import {processMatches} from '../core/processMatches';
+import {cancelDeparture} from './departureEndings';
+import {runDepartureTransaction} from './seatContext';
+import {replaceShuttleDriver} from './shuttleDrivers';
+
+const ERASED_PARTY: PartySummary = {name: 'Deleted user', rating: {starTotal: 0, count: 0}};
+
+/**
+ * Call after a suspension has committed. Offers are cancelled and refunded, shuttles wait for a new
+ * driver, and a journey in progress continues. It is safe to repeat.
+ */
+export function withdrawDriverFromDepartures(
+  dependencies: ServerDependencies,
+  driverId: string,
+): Promise<void> {
+  return processMatches(dependencies.store, queryActiveDepartures(driverId), ({id}) =>
+    runDepartureTransaction(dependencies, id, async (context, departure) => {
+      if (departure.driverId !== driverId || !isAwaitingDeparture(departure.state)) {
+        return;
+      }
+      if (departure.kind === 'intercity') {
+        await cancelDeparture(context, departure, 'driverSuspended');
+      } else {
+        await replaceShuttleDriver(context, departure, null);
+      }
+    }),
+  );
+}
+
+/** Whether the user has an open booking, a departure to drive, or a no-show's fare still to come. */
+export async function hasOpenSeatCommitments(
+  store: DocumentStore,
+  userId: string,
+): Promise<boolean> {
+  const counts = await Promise.all([
+    store.count(queryPassengerBookings(userId, true)),
+    store.count(queryDriverBookings(userId, true)),
+    store.count(queryActiveDepartures(userId)),
+  ]);
+  return counts.some(count => count > 0);
+}
+
+function eraseDriver(driver: DriverSummary | null): DriverSummary | null {
+  return driver && {...ERASED_PARTY, vehicle: {...driver.vehicle, plate: ''}};
+}
+
+/** Removes the user's name, rating, plate and PINs from ended bookings and departures. */
+export async function eraseSeatIdentity(
+  {store}: ServerDependencies,
+  userId: string,
+): Promise<void> {
+  await processMatches(store, queryPassengerBookings(userId), async ({id}) => {
+    await store.update(seatPaths.booking(id), {passenger: ERASED_PARTY, referralCode: null});
+    await store.delete(seatPaths.pin(id));
+  });
+  await processMatches(store, queryDriverBookings(userId), ({id, driver}) =>
+    store.update(seatPaths.booking(id), {driver: eraseDriver(driver)}),
+  );
+  await processMatches(store, queryEndedDepartures(userId), ({id, driver}) =>
+    store.update(seatPaths.departure(id), {driver: eraseDriver(driver)}),
+  );
+}
