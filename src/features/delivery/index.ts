@@ -1,3 +1,4 @@
 import type {FeatureScreens} from '@/shared/navigation';
+import {RequestDeliveryScreen} from './screens/RequestDeliveryScreen';
 
-export const deliveryScreens: FeatureScreens = {};
+export const deliveryScreens: FeatureScreens = {RequestDelivery: RequestDeliveryScreen};

@@ -1,1 +1,42 @@
-export const deliveryStrings = {};
+export const deliveryStrings = {
+  title: 'Send a parcel',
+  recipient: {
+    label: 'Recipient’s name',
+    placeholder: 'Who will collect it?',
+    hint: 'They don’t need the app. You’ll get a link and a PIN to send them.',
+    empty: 'Enter the name of the person who will collect it.',
+    tooLong: 'Use at most {{limit}} characters.',
+  },
+  description: {
+    label: 'What are you sending?',
+    placeholder: 'Lab report in a blue folder',
+    hint: 'Drivers see this before they accept.',
+    empty: 'Describe the item, so that the driver knows what to expect.',
+    tooLong: 'Use at most {{limit}} characters. You have {{length}}.',
+  },
+  photo: {
+    label: 'Photo of the item (optional)',
+    uploading: 'Waiting for your photo to upload.',
+    failed: 'Your photo didn’t upload. Retry it or remove it.',
+  },
+  urgency: {
+    label: 'How soon?',
+    standard: 'Standard',
+    standardNote: 'The next free driver',
+    urgent: 'Urgent',
+    urgentNote: 'Drivers see it first · +{{surcharge}}',
+    noDrivers: 'No drivers are online now. We’ll search for 5 minutes, at no charge.',
+  },
+  payment: 'Payment',
+  prohibited: {
+    title: 'What you can’t send',
+    money: 'Cash, bank cards or jewellery',
+    drugs: 'Alcohol or illegal drugs',
+    dangerous: 'Weapons, fuel, gas or chemicals',
+    animals: 'Live animals',
+    note: 'The driver may check the item and refuse it.',
+  },
+  request: 'Request delivery · {{amount}}',
+  walletFootnote: 'We hold the fare until your parcel is handed over.',
+  cashFootnote: 'You pay the driver in cash at pickup.',
+};

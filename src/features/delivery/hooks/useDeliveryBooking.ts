@@ -1,0 +1,95 @@
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
+import type {Urgency} from '@domain/documents/trip';
+import {calculateDeliveryFare, type Fare} from '@domain/fares';
+import {TEXT_LIMITS} from '@domain/text';
+import {MAX_ACTIVE_TRIPS} from '@domain/tripRules';
+import {useBookedTripOpener, usePaymentChoice, type RouteDetails} from '@/features/booking';
+import {useImageUpload, type ImageUpload} from '@/features/images';
+import {useAccount} from '@/shared/account';
+import {useAction, useRequestId, type Action} from '@/shared/firebase';
+import {useServices} from '@/shared/services';
+import {useParcelText, type ParcelText} from './useParcelText';
+
+export interface DeliveryBooking {
+  recipient: ParcelText;
+  description: ParcelText;
+  photo: ImageUpload;
+  urgency: Urgency;
+  setUrgency(urgency: Urgency): void;
+  payment: ReturnType<typeof usePaymentChoice>;
+  fares: Record<Urgency, Fare>;
+  hasUnsavedInput: boolean;
+  disabledReason: string | undefined;
+  booking: Action<[]>;
+}
+
+export function useDeliveryBooking({pickup, dropoff, distanceKm}: RouteDetails): DeliveryBooking {
+  const {t} = useTranslation(['delivery', 'errors']);
+  const {server} = useServices();
+  const openBookedTrip = useBookedTripOpener();
+  const activeDeliveries = useAccount().user.activeTrips.filter(({kind}) => kind === 'delivery');
+  const [tripId] = useRequestId();
+  const recipient = useParcelText('recipient', TEXT_LIMITS.name);
+  const description = useParcelText('description', TEXT_LIMITS.itemDescription);
+  const photo = useImageUpload();
+  const [urgency, setUrgency] = useState<Urgency>('standard');
+  const payment = usePaymentChoice();
+  const fares = {
+    standard: calculateDeliveryFare({distanceKm, urgency: 'standard'}, payment.terms),
+    urgent: calculateDeliveryFare({distanceKm, urgency: 'urgent'}, payment.terms),
+  };
+
+  const booking = useAction(async () => {
+    const [invalidField] = [recipient, description].filter(field => !field.validate());
+    if (invalidField) {
+      invalidField.fieldProps.ref.current?.focus();
+      return;
+    }
+    Keyboard.dismiss();
+    const trip = await server.call('requestDelivery', {
+      tripId,
+      pickupId: pickup.id,
+      dropoffId: dropoff.id,
+      recipientName: recipient.text,
+      description: description.text,
+      imageId: photo.imageId,
+      urgency,
+      paymentMethod: payment.terms.paymentMethod,
+      expectedTotal: fares[urgency].total,
+    });
+    openBookedTrip(trip);
+  });
+
+  // The server booked the delivery but its reply was lost; a retry would only confuse the sender.
+  const bookedTrip = booking.error && activeDeliveries.find(trip => trip.tripId === tripId);
+  useEffect(() => {
+    if (bookedTrip) {
+      booking.clearError();
+      openBookedTrip(bookedTrip);
+    }
+  });
+
+  function getDisabledReason(): string | undefined {
+    if (activeDeliveries.length >= MAX_ACTIVE_TRIPS.delivery) {
+      return t('errors:tooManyActiveDeliveries');
+    }
+    if (photo.isIncomplete) {
+      return t(photo.status === 'failed' ? 'photo.failed' : 'photo.uploading');
+    }
+  }
+
+  return {
+    recipient,
+    description,
+    photo,
+    urgency,
+    setUrgency,
+    payment,
+    fares,
+    hasUnsavedInput: recipient.text !== '' || description.text !== '' || photo.status !== 'empty',
+    disabledReason: getDisabledReason(),
+    booking,
+  };
+}

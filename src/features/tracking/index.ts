@@ -1,0 +1,1 @@
+export {ShareTripSheet} from './components/ShareTripSheet';
