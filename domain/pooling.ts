@@ -112,9 +112,12 @@ export function planRoute(route: VehicleRoute, request: RoutableRequest): RouteP
   let bestPlan: RoutePlan | null = null;
   for (const stops of listInsertions(route.stops, pickup, dropoff)) {
     const freeSeatCount = route.seatCapacity - getPeakSeatCount(stops);
+    if (freeSeatCount < 0) {
+      continue;
+    }
     const arrivalTimes = estimateArrivalTimes({...route, stops});
     const addedMs = arrivalTimes.at(-1)! - currentEndTime;
-    const isFeasible = freeSeatCount >= 0 && (isIdle || meetsTimeLimits(stops, arrivalTimes));
+    const isFeasible = isIdle || meetsTimeLimits(stops, arrivalTimes);
     if (isFeasible && (bestPlan === null || addedMs < bestPlan.addedMs)) {
       bestPlan = {stops, addedMs, freeSeatCount};
     }
