@@ -1,7 +1,6 @@
 import type {CallableRequest} from '@domain/callables';
 import {getCounterpartId, isConversationReadOnly, TYPING_TIMEOUT_MS} from '@domain/chatRules';
 import {chatPaths, type Conversation} from '@domain/documents/chat';
-import {imagePaths} from '@domain/documents/image';
 import {OyenkoError} from '@domain/errors';
 import {queryUnreadMessagesFrom} from '@domain/queries/chat';
 import type {ServerDependencies} from '../core/dependencies';
@@ -75,11 +74,6 @@ export function attachChatImage(
 ): Promise<void> {
   return store.runTransaction(async transaction => {
     const conversation = await getWritableConversation(transaction, conversationId, userId);
-    const image = await transaction.getRequired(imagePaths.image(imageId));
-    // An attached image keeps its audience: this is a replay, or the image is another's evidence.
-    if (image.ownerId === userId && image.expiresAt === null) {
-      return;
-    }
     await attachImage(transaction, imageId, userId, {
       viewerIds: [getCounterpartId(conversation, userId)],
       isVisibleToAdmins: false,

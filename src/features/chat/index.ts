@@ -1,10 +1,7 @@
-import type {ReactNode} from 'react';
 import type {FeatureScreens} from '@/shared/navigation';
+import {ConversationScreen} from './screens/ConversationScreen';
 
+export {ChatProvider} from './ChatProvider';
 export {useUnreadCount} from './hooks/useUnreadCount';
 
-export const chatScreens: FeatureScreens = {};
-
-export function ChatProvider({children}: {children: ReactNode}): ReactNode {
-  return children;
-}
+export const chatScreens: FeatureScreens = {Chat: ConversationScreen};

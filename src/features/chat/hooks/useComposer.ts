@@ -1,0 +1,70 @@
+import {useRef, useState} from 'react';
+import {TYPING_THROTTLE_MS} from '@domain/chatRules';
+import {hasErrorCode} from '@domain/errors';
+import {useDependencies, type PickedImage} from '@/di';
+import {createId, useAction, useRequestId, type Action} from '@/shared/firebase';
+import {useServices} from '@/shared/services';
+import {useOutbox} from '../ChatProvider';
+import {useDraft} from './useDraft';
+
+export interface ComposerState {
+  draft: string;
+  changeDraft(text: string): void;
+  /** A picked photo that the next send includes. */
+  image: PickedImage | null;
+  setImage(image: PickedImage | null): void;
+  canSend: boolean;
+  send: Action<[]>;
+}
+
+/** Returns a function to call on each keystroke. It reaches the server once per throttle period. */
+function useTypingReport(conversationId: string, messageId: string): () => void {
+  const {crashReporter} = useDependencies();
+  const {server, clock} = useServices();
+  const lastReportedAt = useRef(0);
+  return () => {
+    if (clock.now() - lastReportedAt.current < TYPING_THROTTLE_MS) {
+      return;
+    }
+    lastReportedAt.current = clock.now();
+    // A report that fails is not retried: it would be out of date.
+    server.call('reportTyping', {conversationId, messageId}).catch(error => {
+      if (hasErrorCode(error, 'internal')) {
+        crashReporter.recordError(error, 'reportTyping');
+      }
+    });
+  };
+}
+
+export function useComposer(conversationId: string): ComposerState {
+  const {firestore} = useDependencies().firebase;
+  const outbox = useOutbox();
+  const [draft, setDraft] = useDraft(conversationId);
+  const [image, setImage] = useState<PickedImage | null>(null);
+  const [messageId, renewMessageId] = useRequestId();
+  const reportTyping = useTypingReport(conversationId, messageId);
+  const body = draft.trim();
+
+  function changeDraft(text: string): void {
+    setDraft(text);
+    if (text.trim() !== '') {
+      reportTyping();
+    }
+  }
+
+  // Each part is cleared only after the outbox has persisted it.
+  const send = useAction(async () => {
+    if (image) {
+      const id = createId(firestore);
+      await outbox.enqueue({id, conversationId, content: {kind: 'image', imageId: id}}, image);
+      setImage(null);
+    }
+    if (body !== '') {
+      await outbox.enqueue({id: messageId, conversationId, content: {kind: 'text', body}});
+      setDraft('');
+      renewMessageId();
+    }
+  });
+
+  return {draft, changeDraft, image, setImage, canSend: body !== '' || image !== null, send};
+}
