@@ -128,13 +128,17 @@ export default typescript.config(
     },
   },
   {
-    files: ['functions/src/**/*.ts'],
+    files: ['{src,functions/src}/**/*.{ts,tsx}'],
     ignores: [...TEST_FILES, 'functions/src/core/firestoreAccess.ts'],
     rules: {
       'no-restricted-syntax': [
         'error',
         {
           selector: 'CallExpression[callee.property.name=/^(where|orderBy)$/]',
+          message: rawQueries.message,
+        },
+        {
+          selector: 'ObjectExpression > Property[key.name=/^(where|optionalWhere|orderBy)$/]',
           message: rawQueries.message,
         },
       ],

@@ -61,6 +61,7 @@ export class FakeDevice {
         openSettings: async () => void this.settingsOpenCount++,
         playHaptic: kind => this.haptics.push(kind),
         hideSplashScreen: () => undefined,
+        setColorScheme: () => undefined,
       },
     };
   }

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import type {PushOptions, PushSender} from '../../functions/src/core/dependencies';
+import {DocumentStore} from '../../functions/src/core/DocumentStore';
 import {createDevDependencies} from '../server/devDependencies';
 import {TestBackend} from './TestBackend';
 
@@ -37,6 +38,13 @@ export class HandlerBackend extends TestBackend {
 
   advanceClock(durationMs: number) {
     this.time.now += durationMs;
+  }
+
+  /** Another server instance on the same database, whose clock is `offsetMs` ahead. */
+  createInstanceAhead(offsetMs: number) {
+    const clock = {now: () => this.now + offsetMs};
+    const store = new DocumentStore(this.store.firestore, clock);
+    return new TestBackend({...this.dependencies, clock, store});
   }
 
   getPushTitles(user: {id: string}) {

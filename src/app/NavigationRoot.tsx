@@ -1,8 +1,14 @@
 import {useMemo, type ReactElement, type ReactNode} from 'react';
-import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {DefaultTheme, NavigationContainer, type InitialState} from '@react-navigation/native';
 import {useIsDark, usePalette} from '@/shared/design-system';
 
-export function NavigationRoot({children}: {children: ReactNode}): ReactElement {
+interface NavigationRootProps {
+  /** Read on mount only. */
+  initialState?: InitialState;
+  children: ReactNode;
+}
+
+export function NavigationRoot({initialState, children}: NavigationRootProps): ReactElement {
   const palette = usePalette();
   const isDark = useIsDark();
   const theme = useMemo(
@@ -14,7 +20,7 @@ export function NavigationRoot({children}: {children: ReactNode}): ReactElement 
     [isDark, palette],
   );
   return (
-    <NavigationContainer theme={theme} documentTitle={{enabled: false}}>
+    <NavigationContainer theme={theme} initialState={initialState} documentTitle={{enabled: false}}>
       {children}
     </NavigationContainer>
   );

@@ -1,7 +1,8 @@
 import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {InitialState} from '@react-navigation/native';
 import {campusPaths} from '@domain/documents/campus';
-import {userPaths} from '@domain/documents/user';
+import {userPaths, type UserAccount} from '@domain/documents/user';
 import {useDependencies} from '@/di';
 import {OnboardingNavigator, SignInNavigator} from '@/features/signIn';
 import {AccountContext} from '@/shared/account';
@@ -11,6 +12,15 @@ import {NavigationRoot} from './NavigationRoot';
 import {SignedInNavigator} from './SignedInNavigator';
 import {useReachabilityReport} from './useServerContact';
 import {useSessionUserId} from './useSessionUserId';
+import {useSignOutOnDeletion} from './useSignOutOnDeletion';
+
+/** Reopening the app returns a rider to their active ride. */
+function getLaunchState({mode, activeTrips}: UserAccount): InitialState | undefined {
+  const ride = activeTrips.find(({kind}) => kind === 'ride');
+  return ride && mode === 'rider'
+    ? {routes: [{name: 'Tabs'}, {name: 'Trip', params: ride}]}
+    : undefined;
+}
 
 function LaunchScreen({resource}: {resource: Resource<unknown>}): ReactElement {
   const {t} = useTranslation('signIn');
@@ -40,8 +50,9 @@ function AccountRouter({userId}: {userId: string}): ReactElement {
   const campus = campusResource.data;
   const account = useMemo(() => (user && campus ? {user, campus} : null), [user, campus]);
   useReachabilityReport(userResource.isStale);
+  const isDeleted = useSignOutOnDeletion(user);
 
-  if (user === null) {
+  if (user === null && !isDeleted) {
     return (
       <NavigationRoot key="onboarding">
         <OnboardingNavigator />
@@ -53,7 +64,7 @@ function AccountRouter({userId}: {userId: string}): ReactElement {
   }
   return (
     <AccountContext value={account}>
-      <NavigationRoot>
+      <NavigationRoot initialState={getLaunchState(account.user)}>
         <SignedInNavigator />
       </NavigationRoot>
     </AccountContext>

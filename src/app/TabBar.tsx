@@ -2,6 +2,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import {DriverStopPill} from '@/features/driver';
+import {ActiveTripPills} from '@/features/trips';
 import {
   AppText,
   createThemedStyles,
@@ -27,6 +29,8 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps): ReactEle
   const styles = useStyles();
   return (
     <View style={[styles.bar, {paddingBottom: insets.bottom}]}>
+      <ActiveTripPills />
+      {state.routes[state.index]?.name !== 'Drive' && <DriverStopPill />}
       <Row role="tablist" style={styles.tabs}>
         {state.routes.map((route, index) => {
           const name = route.name as keyof TabRoutes;

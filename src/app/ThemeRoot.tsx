@@ -1,5 +1,6 @@
-import type {ReactElement, ReactNode} from 'react';
+import {useEffect, type ReactElement, type ReactNode} from 'react';
 import {StatusBar, useColorScheme, View} from 'react-native';
+import {useDependencies} from '@/di';
 import {
   darkPalette,
   IsDarkContext,
@@ -12,6 +13,8 @@ export function ThemeRoot({children}: {children: ReactNode}): ReactElement {
   const systemScheme = useColorScheme();
   const [preference] = useStoredValue(THEME_PREFERENCE_KEY);
   const isDark = (preference === 'system' ? systemScheme : preference) === 'dark';
+  const {system} = useDependencies();
+  useEffect(() => system.setColorScheme(preference), [system, preference]);
   return (
     <IsDarkContext value={isDark}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />

@@ -77,6 +77,8 @@ export interface SystemActions {
   openSettings(): Promise<void>;
   playHaptic(kind: 'success' | 'warning' | 'error' | 'incomingRequest'): void;
   hideSplashScreen(): void;
+  /** Makes the keyboard, system dialogs and the navigation bar follow the app's theme. */
+  setColorScheme(scheme: 'system' | 'light' | 'dark'): void;
 }
 
 /** Everything external to the app. Each entry point supplies its own implementations. */

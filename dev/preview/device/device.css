@@ -24,3 +24,8 @@ body :not([style*='font-family']) {
 * {
   scrollbar-width: none;
 }
+
+/* A multiline input grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}

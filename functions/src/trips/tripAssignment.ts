@@ -140,7 +140,7 @@ export async function returnTripToSearch(
     conversationId: null,
   });
   await removeTripFromRoute(transaction, trip);
-  removeConversationDriver(transaction, trip.conversationId!, trip.requesterId);
+  await removeConversationDriver(transaction, trip.conversationId!, trip.requesterId);
   if (trip.kind === 'delivery' && trip.itemImageId !== null) {
     setImageViewers(transaction, trip.itemImageId, []);
   }

@@ -1,6 +1,7 @@
 import type {DisputeCause} from '@domain/documents/dispute';
 import {tripPaths, type Trip, type TripCancellation} from '@domain/documents/trip';
 import {userPaths} from '@domain/documents/user';
+import type {MinorUnits} from '@domain/money';
 import {recordEarning} from '../bookings/earnings';
 import {scheduleConversationClose} from '../chat/conversationLifecycle';
 import {openDisputeCase} from '../disputes/openDisputeCase';
@@ -100,20 +101,29 @@ export async function endAsCompleted(
   notifyRequester(context, completedTrip, 'completed');
 }
 
+/** A frozen hold is not refunded; the trip then shows as disputed. */
+async function refundTrip(
+  {transaction}: TripContext,
+  trip: Trip,
+  status: 'cancelled' | 'expired',
+  fee?: {payeeId: string; amount: MinorUnits},
+): Promise<void> {
+  const isRefunded = await refundHold(transaction, toBookingReference(trip), fee);
+  if (trip.paymentMethod === 'wallet' && !isRefunded) {
+    writeTripActivity(transaction, trip, 'disputed', trip.fare.amountDue);
+  } else {
+    writeTripActivity(transaction, trip, status, fee?.amount ?? 0);
+  }
+}
+
 export async function endAsCancelled(
   context: TripContext,
   trip: Trip,
   cancellation: TripCancellation,
 ): Promise<void> {
-  const {transaction} = context;
   const cancelledTrip = await closeTrip(context, trip, {state: 'cancelled', cancellation});
   const fee = trip.driverId ? {payeeId: trip.driverId, amount: cancellation.fee} : undefined;
-  const isRefunded = await refundHold(transaction, toBookingReference(trip), fee);
-  if (trip.paymentMethod === 'wallet' && !isRefunded) {
-    writeTripActivity(transaction, trip, 'disputed', trip.fare.amountDue);
-  } else {
-    writeTripActivity(transaction, trip, 'cancelled', cancellation.fee);
-  }
+  await refundTrip(context, cancelledTrip, 'cancelled', fee);
   if (cancellation.by !== 'requester') {
     notifyRequester(context, cancelledTrip, 'cancelled');
   }
@@ -134,7 +144,6 @@ export async function endInDispute(
 
 export async function endAsExpired(context: TripContext, trip: Trip): Promise<void> {
   const expiredTrip = await closeTrip(context, trip, {state: 'expired'});
-  await refundHold(context.transaction, toBookingReference(trip));
-  writeTripActivity(context.transaction, trip, 'expired', 0);
+  await refundTrip(context, expiredTrip, 'expired');
   notifyRequester(context, expiredTrip, 'expired');
 }

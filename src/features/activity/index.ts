@@ -1,3 +1,1 @@
-export function ActivityTab(): null {
-  return null;
-}
+export {ActivityTab} from './screens/ActivityTab';

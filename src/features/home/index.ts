@@ -1,3 +1,1 @@
-export function HomeTab(): null {
-  return null;
-}
+export {HomeTab} from './screens/HomeTab';

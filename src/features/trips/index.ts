@@ -1,3 +1,7 @@
 import type {FeatureScreens} from '@/shared/navigation';
+import {TripReceiptScreen} from './screens/TripReceiptScreen';
+import {TripScreen} from './screens/TripScreen';
 
-export const tripScreens: FeatureScreens = {};
+export {ActiveTripPills} from './components/ActiveTripPills';
+
+export const tripScreens: FeatureScreens = {Trip: TripScreen, TripReceipt: TripReceiptScreen};

@@ -1,5 +1,6 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {Campus} from '@domain/documents/campus';
 import {formatMoney, type MinorUnits} from '@domain/money';
 import {useAccount} from '../account';
 import {useServices} from '../services';
@@ -10,9 +11,10 @@ export interface Formatters extends DateFormatters {
   formatDistance(distanceKm: number): string;
 }
 
-/** Formats in the currency and time zone of the user's campus. */
-export function useFormatters(): Formatters {
-  const {currency, timeZone} = useAccount().campus;
+/** Formats in the currency and time zone of `campus`, by default the user's own. */
+export function useFormatters(campus?: Pick<Campus, 'currency' | 'timeZone'>): Formatters {
+  const ownCampus = useAccount().campus;
+  const {currency, timeZone} = campus ?? ownCampus;
   const {clock} = useServices();
   const {t} = useTranslation('common');
   return useMemo(

@@ -15,6 +15,11 @@ interface MapScreenProps {
 
 const MIN_VISIBLE_MAP_HEIGHT = 96;
 
+/** A row of floating controls that lets touches between them reach the map. */
+export function MapControls({children}: {children: ReactNode}): ReactElement {
+  return <View style={styles.controlRow}>{children}</View>;
+}
+
 /** A map above a panel that is as tall as its content. */
 export function MapScreen({map, controls, footer, children}: MapScreenProps): ReactElement {
   const {top} = useSafeAreaInsets();
@@ -43,6 +48,12 @@ export function MapScreen({map, controls, footer, children}: MapScreenProps): Re
 
 const styles = StyleSheet.create({
   screen: {flex: 1},
+  controlRow: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: space.sm,
+    pointerEvents: 'box-none',
+  },
   // The map continues under the panel's rounded corners.
   mapArea: {flexGrow: 1, flexBasis: 0, marginBottom: -radii.panel},
   controls: {gap: space.sm, paddingHorizontal: space.lg, pointerEvents: 'box-none'},

@@ -1,4 +1,4 @@
-export {CampusMap} from './CampusMap';
+export {CampusMap, type CampusMapProps} from './CampusMap';
 export {CATEGORY_STYLES, type MapPin} from './mapPins';
-export {MapScreen} from './MapScreen';
+export {MapControls, MapScreen} from './MapScreen';
 export {useDevicePosition} from './useDevicePosition';

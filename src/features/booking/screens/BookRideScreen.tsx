@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 import type {RideChoice} from '@domain/documents/user';
 import {useAccount} from '@/shared/account';
 import {FareBreakdown} from '@/shared/components';
-import {Button, FloatingPill, IconButton, InlineNotice, Row} from '@/shared/design-system';
+import {Button, FloatingPill, IconButton, InlineNotice} from '@/shared/design-system';
 import {useFormatters} from '@/shared/formatting';
-import {MapScreen} from '@/shared/map';
+import {MapControls, MapScreen} from '@/shared/map';
 import {useAppNavigation, type ScreenProps} from '@/shared/navigation';
 import {BookingFooter} from '../components/BookingFooter';
 import {PaymentChoice} from '../components/PaymentChoice';
@@ -51,7 +51,7 @@ function RideForm({route, initialChoice}: RideFormProps): ReactElement {
       />
     );
   const controls = (
-    <Row justify="space-between" gap="sm" style={{pointerEvents: 'box-none'}}>
+    <MapControls>
       <IconButton
         variant="floating"
         icon="arrow-left"
@@ -70,7 +70,7 @@ function RideForm({route, initialChoice}: RideFormProps): ReactElement {
           })
         }
       />
-    </Row>
+    </MapControls>
   );
   return (
     <MapScreen

@@ -1,1 +1,11 @@
-export const homeStrings = {};
+export const homeStrings = {
+  whereTo: 'Where to, {{name}}?',
+  driversOnline_one: '{{count}} driver online',
+  driversOnline_other: '{{count}} drivers online',
+  noDrivers: 'No drivers online',
+  wallet: 'Wallet',
+  walletBalance: 'Wallet, {{balance}} available',
+  tiles: {ride: 'Ride', intercity: 'Inter-city', delivery: 'Delivery', events: 'Events'},
+  rideAgain: 'Ride again',
+  popular: 'Popular on campus',
+};

@@ -1,0 +1,51 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {toTripReference, type Trip} from '@domain/documents/trip';
+import {getFirstName} from '@domain/text';
+import {RatingSheet} from '@/shared/components';
+import {Button} from '@/shared/design-system';
+import {useServices} from '@/shared/services';
+import {useRebooking} from '../hooks/useRebooking';
+
+interface EndedTripActionsProps {
+  trip: Trip;
+  /** Opens the rating at once; set when the trip completed while the user watched. */
+  isRatingPrompted?: boolean;
+}
+
+/** The requester's primary action: rate an unrated trip, otherwise book it again. */
+export function EndedTripActions({
+  trip,
+  isRatingPrompted = false,
+}: EndedTripActionsProps): ReactElement {
+  const {t} = useTranslation('trips');
+  const {server} = useServices();
+  const bookAgain = useRebooking(trip);
+  const canRate = trip.state === 'completed' && !trip.isRatedByRequester;
+  const [isRatingOpen, setIsRatingOpen] = useState(isRatingPrompted && canRate);
+  const name = getFirstName(trip.driver?.name ?? '');
+  return (
+    <>
+      {canRate && (
+        <Button
+          icon="star-outline"
+          label={t('rateDriver', {name})}
+          onPress={() => setIsRatingOpen(true)}
+        />
+      )}
+      <Button
+        variant={canRate ? 'text' : 'primary'}
+        label={t(trip.state === 'expired' ? 'tryAgain' : 'bookAgain')}
+        onPress={bookAgain}
+      />
+      <RatingSheet
+        isOpen={isRatingOpen}
+        title={t('rateTitle', {name})}
+        name={trip.driver?.name ?? ''}
+        commentHint={t('rateHint')}
+        submitRating={rating => server.call('rateTrip', {...toTripReference(trip), ...rating})}
+        onClose={() => setIsRatingOpen(false)}
+      />
+    </>
+  );
+}
