@@ -1,4 +1,4 @@
-import type {Sharp} from 'sharp';
+import type {default as createSharp, Sharp} from 'sharp';
 import {MAX_IMAGE_BYTE_COUNT} from '@domain/documents/image';
 import {OyenkoError} from '@domain/errors';
 
@@ -69,7 +69,8 @@ export async function encodeImage(file: Buffer): Promise<{fullSize: Buffer; thum
     throw new OyenkoError('imageUnreadable', 'The file has 0 bytes.');
   }
   // Every function shares one bundle; a static import would slow each cold start.
-  const {default: sharp} = await import('sharp');
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Jest cannot run import().
+  const sharp: typeof createSharp = require('sharp');
   // Some phone cameras write JPEGs that decode correctly but with a warning.
   const image = sharp(file, {failOn: 'truncated', limitInputPixels: false});
   await assertAcceptedImage(image);
