@@ -7,6 +7,7 @@ import {createInboxPushSender} from '../../functions/src/adapters/inboxPushSende
 import {createSmtpEmailSender} from '../../functions/src/adapters/smtpEmailSender';
 import type {ServerDependencies} from '../../functions/src/core/dependencies';
 import {DocumentStore} from '../../functions/src/core/DocumentStore';
+import {connectToFakePaystack} from '../gateway/gatewayServer';
 import {LOOPBACK_HOST, PROJECT_ID} from '../ports';
 import {
   getFunctionsBaseUrl,
@@ -30,6 +31,7 @@ export function createDevDependencies(clock: Clock, projectId = PROJECT_ID): Ser
     emailSender: createSmtpEmailSender(smtpUrl, 'Oyenko <codes@oyenko.example>'),
     smsSender: createHttpSmsSender(`${getLocalUrl('control')}/sms`, 'dev-sms-key'),
     pushSender: createInboxPushSender(store, clock),
+    paymentGateway: connectToFakePaystack(getLocalUrl('gateway')),
     settings: {signInCodeKey: 'dev-sign-in-code-key', functionsBaseUrl: getFunctionsBaseUrl()},
   };
 }

@@ -1,4 +1,5 @@
 import {readdir} from 'node:fs/promises';
+import {startStackGateway} from '../gateway/startStackGateway';
 import {PROJECT_ID} from '../ports';
 import {seedDevelopmentData} from '../seed/seedDevelopmentData';
 import {AdjustableClock} from '../server/AdjustableClock';
@@ -37,6 +38,7 @@ export async function startBackend({isInteractive}: {isInteractive: boolean}): P
   const clock = new AdjustableClock();
   const dependencies = createDevDependencies(clock);
   await startControlServer(dependencies, clock);
+  await startStackGateway();
   await importCampuses();
   await seedDevelopmentData(dependencies, clock);
   if (isInteractive) {

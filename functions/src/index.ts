@@ -4,6 +4,7 @@ import {getFirestore} from 'firebase-admin/firestore';
 import {defineInt} from 'firebase-functions/params';
 import {createHttpSmsSender} from './adapters/httpSmsSender';
 import {createInboxPushSender} from './adapters/inboxPushSender';
+import {PaystackGateway} from './adapters/paystack/PaystackGateway';
 import {createSmtpEmailSender} from './adapters/smtpEmailSender';
 import type {ServerDependencies} from './core/dependencies';
 import {DocumentStore} from './core/DocumentStore';
@@ -24,6 +25,15 @@ function createDependencies(): ServerDependencies {
     emailSender: createSmtpEmailSender(environment.SMTP_URL, environment.EMAIL_FROM),
     smsSender: createHttpSmsSender(environment.SMS_ENDPOINT_URL, environment.SMS_API_KEY),
     pushSender: createInboxPushSender(store, clock),
+    paymentGateway: new PaystackGateway({
+      baseUrl: 'https://api.paystack.co',
+      secretKeys: {
+        NGN: environment.PAYSTACK_SECRET_KEY_NGN,
+        GHS: environment.PAYSTACK_SECRET_KEY_GHS,
+      },
+      customerDomain: environment.PAYSTACK_CUSTOMER_DOMAIN,
+      timeoutMs: 10_000,
+    }),
     settings: {
       signInCodeKey: environment.SIGN_IN_CODE_KEY,
       functionsBaseUrl: environment.FUNCTIONS_BASE_URL,

@@ -2,6 +2,7 @@ import type {Auth} from 'firebase-admin/auth';
 import type {NotificationTarget} from '@domain/documents/notification';
 import type {Clock} from '@domain/time';
 import type {DocumentStore} from './DocumentStore';
+import type {PaymentGateway} from './paymentGateway';
 
 export interface EmailSender {
   send(address: string, subject: string, text: string): Promise<void>;
@@ -36,5 +37,6 @@ export interface ServerDependencies {
   emailSender: EmailSender;
   smsSender: SmsSender;
   pushSender: PushSender;
+  paymentGateway: PaymentGateway;
   settings: ServerSettings;
 }
