@@ -105,12 +105,7 @@ function MapDrawing(props: MapCanvasProps & {size: Size}): ReactElement {
             strokeWidth={5}
           />
         )}
-        <text
-          x={size.width - 10}
-          y={size.height - props.coveredBottomHeight - 6}
-          textAnchor="end"
-          fontSize={12}
-          fill={colors.text}>
+        <text x={size.width - 20} y={20} textAnchor="end" fontSize={12} fill={colors.text}>
           Preview map
         </text>
       </svg>

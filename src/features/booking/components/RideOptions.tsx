@@ -16,10 +16,9 @@ export function RideOptions({ride, pickupId}: {ride: RideBooking; pickupId: stri
   const charterSaving = ride.fares.shared.amountDue - ride.fares.charter.amountDue;
 
   function describeType(type: RideType): string {
-    const note = t(`${type}Note`);
     return availability?.pickupEtaMs && type === ride.type
-      ? t('pickupIn', {count: toDisplayMinutes(availability.pickupEtaMs), note})
-      : note;
+      ? t('pickupIn', {count: toDisplayMinutes(availability.pickupEtaMs)})
+      : t(`${type}Note`);
   }
 
   return (

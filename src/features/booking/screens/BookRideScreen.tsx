@@ -50,6 +50,7 @@ function RideForm({route, initialChoice}: RideFormProps): ReactElement {
         booking={ride.booking}
       />
     );
+  const routeText = t('common:route', {origin: pickup.name, destination: dropoff.name});
   const controls = (
     <MapControls>
       <IconButton
@@ -60,8 +61,8 @@ function RideForm({route, initialChoice}: RideFormProps): ReactElement {
       />
       <FloatingPill
         icon="pencil-outline"
-        label={t('route.change')}
-        accessibilityLabel={`${t('route.change')}: ${t('common:route', {origin: pickup.name, destination: dropoff.name})}`}
+        label={routeText}
+        accessibilityLabel={`${t('route.change')}: ${routeText}`}
         onPress={() =>
           navigation.popTo('ChooseRoute', {
             kind: 'ride',

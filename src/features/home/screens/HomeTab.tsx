@@ -13,7 +13,7 @@ import {RideSuggestions} from '../components/RideSuggestions';
 import {ServiceTiles} from '../components/ServiceTiles';
 import {WhereToButton} from '../components/WhereToButton';
 
-const FOCUSED_LANDMARK_COUNT = 14;
+const FOCUSED_LANDMARK_COUNT = 10;
 
 export function HomeTab(): ReactElement {
   const {t} = useTranslation(['common', 'errors']);

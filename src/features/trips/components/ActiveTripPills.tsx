@@ -27,7 +27,7 @@ function TripPill({trip, isCompact}: {trip: Trip; isCompact: boolean}): ReactEle
   useTripPins(trip);
   useExpiryRequest(trip);
   useStateHaptics(trip);
-  const fullText = `${t(`stateLabel.${trip.state}`)} · ${trip.dropoff.name}`;
+  const fullText = t('pill', {state: t(`stateLabel.${trip.state}`), landmark: trip.dropoff.name});
   return (
     <Touchable
       aria-label={`${t(`title.${trip.kind}`)}: ${fullText}`}

@@ -3,6 +3,7 @@ import type {TripErrorCode} from '@domain/callables/trips';
 export const tripsStrings = {
   title: {ride: 'Your ride', delivery: 'Your delivery'},
   minimise: 'Minimise',
+  pill: '{{state}} · to {{landmark}}',
   live: 'Live',
   urgent: 'Urgent',
   chat: 'Chat',
@@ -32,7 +33,7 @@ export const tripsStrings = {
     driverHere: '{{name}} is here',
     waitingAt: 'Waiting at {{landmark}} for {{time}}',
     arrivesBy: 'Arrives by {{time}}',
-    riding: 'On the way',
+    riding: 'Trip in progress',
     ridingTo: 'On the way to {{landmark}}',
     parcelTo: 'On its way to {{recipient}} at {{landmark}}',
     waitingForRecipient: 'Waiting for {{recipient}}',
