@@ -5,6 +5,7 @@ import type {ServerDependencies} from '../../functions/src/core/dependencies';
 import type {AdjustableClock} from '../server/AdjustableClock';
 import {callAs} from '../server/callAs';
 import {seedAccount} from './accounts';
+import {seedApplicationPhotos, seedOpenDispute, seedPendingIds} from './adminQueues';
 import {seedSeats} from './seats';
 import {TEST_LOGINS} from './testLogins';
 import {bookRide, driveTrip} from './trips';
@@ -29,7 +30,6 @@ async function seedPastRides(
     const comment = ageMs === DAY_MS ? 'On time, and careful on the bumps.' : '';
     await callAs(dependencies, rider, 'rateTrip', {...trip, stars: 5, comment});
   }
-  await dependencies.store.delete(tripPaths.presence(driver.id));
 }
 
 /** Creates the test logins and their history. The campuses must be imported first. */
@@ -39,7 +39,7 @@ export async function seedDevelopmentData(
 ): Promise<void> {
   const {student, staff, guest, driver, applicant, admin, ghana, ghanaDriver} = TEST_LOGINS;
   clock.offsetMs = -5 * DAY_MS;
-  const [studentUser, driverUser] = await Promise.all([
+  const [studentUser, driverUser, staffUser] = await Promise.all([
     seedAccount(dependencies, {...student, idNumber: '239999001', balance: 650_000}),
     seedAccount(dependencies, {...driver, idNumber: '199999002', balance: 250_000, vehicle: {}}),
     seedAccount(dependencies, {...staff, role: 'staff', idNumber: 'SS-4021', balance: 1_200_000}),
@@ -65,6 +65,12 @@ export async function seedDevelopmentData(
     }),
   ]);
   await seedPastRides(dependencies, clock, studentUser, driverUser);
+  await seedOpenDispute(dependencies, staffUser, driverUser);
+  await dependencies.store.delete(tripPaths.presence(driverUser.id));
   clock.offsetMs = 0;
-  await seedSeats(dependencies);
+  await Promise.all([
+    seedApplicationPhotos(dependencies, applicant.userId),
+    seedPendingIds(dependencies, student.campusId, studentUser.idNumber!),
+    seedSeats(dependencies),
+  ]);
 }

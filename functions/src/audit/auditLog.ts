@@ -6,6 +6,9 @@ import type {StoreTransaction} from '../core/StoreTransaction';
 
 export type AuditDetails = Omit<AuditEntry, 'id' | 'adminId' | 'adminName' | 'createdAt'>;
 
+/** The author of entries that an operator script writes. */
+export const OPERATOR = {id: 'operator', name: 'Operator'};
+
 export function writeAuditEntry(
   transaction: StoreTransaction,
   admin: {id: string; name: string},

@@ -1,36 +1,53 @@
 import {z} from 'zod';
+import {MAX_PHONE_LENGTH, MAX_SHORT_NAME_LENGTH, normalizeSecurityPhone} from '@domain/campusRules';
 import {LANDMARK_CATEGORIES} from '@domain/documents/campus';
+import {MAX_ID_NUMBER_LENGTH} from '@domain/idNumber';
+import {MAX_PATTERN_LENGTH} from '@domain/idPattern';
 import {TEXT_LIMITS} from '@domain/text';
-import {amountSchema, coordinatesSchema, createLineSchema, idSchema} from '../core/schemas';
+import {coordinatesSchema, createLineSchema, idSchema} from '../core/schemas';
 
-export const campusSettingsSchema = z.object({
-  id: idSchema,
+// These schemas bound the types and sizes. domain/campusRules.ts checks the values.
+
+const patternSchema = z.string().trim().max(MAX_PATTERN_LENGTH);
+
+export const tariffSchema = z.strictObject({
+  baseFare: z.number(),
+  perKmFare: z.number(),
+  charterMultiplier: z.number(),
+  guestSurchargePct: z.number(),
+  urgentSurcharge: z.number(),
+  cancellationFee: z.number(),
+  cashRoundingUnit: z.number(),
+});
+
+export const campusDetailsSchema = z.strictObject({
   name: createLineSchema(TEXT_LIMITS.name),
-  shortName: createLineSchema(12),
+  shortName: createLineSchema(MAX_SHORT_NAME_LENGTH),
   city: createLineSchema(TEXT_LIMITS.name),
   countryCode: z.enum(['NG', 'GH']),
-  idRegex: z.string().min(1).max(200),
-  staffIdRegex: z.string().min(1).max(200),
-  idExample: createLineSchema(40),
-  securityPhone: createLineSchema(20).nullable(),
-  roadDistanceFactor: z.number().min(1).max(3),
-  tariff: z.object({
-    baseFare: amountSchema.min(100),
-    perKmFare: amountSchema,
-    charterMultiplier: z.number().min(1).max(10),
-    guestSurchargePct: z.int().min(0).max(100),
-    urgentSurcharge: amountSchema,
-    cancellationFee: amountSchema,
-    cashRoundingUnit: amountSchema.min(1),
-  }),
+  center: coordinatesSchema,
+  idRegex: patternSchema,
+  staffIdRegex: patternSchema,
+  idExample: createLineSchema(MAX_ID_NUMBER_LENGTH),
+  securityPhone: z
+    .string()
+    .max(MAX_PHONE_LENGTH)
+    .transform(normalizeSecurityPhone)
+    .nullable()
+    .default(null),
+  roadDistanceFactor: z.number(),
 });
+
+/** The JSON file of an import, which takes the centre from the landmarks. */
+export const campusSettingsSchema = campusDetailsSchema
+  .omit({center: true})
+  .extend({id: idSchema, tariff: tariffSchema});
 
 export const landmarkSettingsSchema = coordinatesSchema.extend({
   name: createLineSchema(TEXT_LIMITS.name),
   category: z.enum(LANDMARK_CATEGORIES),
-  aliases: z.array(createLineSchema(TEXT_LIMITS.name)).max(10),
+  aliases: z.array(createLineSchema(TEXT_LIMITS.name)).max(100),
   isPopular: z.boolean(),
 });
 
 export type CampusSettings = z.infer<typeof campusSettingsSchema>;
-export type LandmarkSettings = z.infer<typeof landmarkSettingsSchema>;
