@@ -16,6 +16,8 @@ export function WebViewCheckout({
       source={{uri: url}}
       // A bank's 3-D Secure page loads in a frame.
       onShouldStartLoadWithRequest={request => !request.isTopFrame || shouldLoadUrl(request.url)}
+      // Android does not ask before a navigation that a form's POST started.
+      onNavigationStateChange={navigation => shouldLoadUrl(navigation.url)}
       startInLoadingState
       renderLoading={() => (
         <ActivityIndicator size="large" color={palette.tones.green.text} style={coverStyle} />
