@@ -26,7 +26,7 @@ function parseJson(path: string, text: string): unknown {
   } catch (error) {
     const {message} = error as SyntaxError;
     const line = getLineNumber(text, Number(/at position (\d+)/.exec(message)?.[1]));
-    throw new InvalidFileError(path, [{line, message}]);
+    throw new InvalidFileError(path, [{line, message: message.replace(/\s+/g, ' ')}]);
   }
 }
 

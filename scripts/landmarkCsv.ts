@@ -89,8 +89,10 @@ function parseRows(path: string, text: string): CsvRow[] {
 
 function findHeaderProblems({line, cells}: CsvRow): FileProblem[] {
   const names = cells.map(toColumnName);
-  // An unknown column is refused, because a misspelt optional one would silently lose its values.
-  const unknownCells = cells.filter(cell => cell !== '' && !COLUMNS.includes(toColumnName(cell)));
+  // While a column is absent, an unknown one may be its misspelling, whose values would be lost.
+  const unknownCells = COLUMNS.every(name => names.includes(name))
+    ? []
+    : cells.filter(cell => cell !== '' && !COLUMNS.includes(toColumnName(cell)));
   return [
     ...REQUIRED_COLUMNS.filter(name => !names.includes(name)).map(
       name => `Column ${name} is missing.`,

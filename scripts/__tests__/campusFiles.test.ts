@@ -23,6 +23,7 @@ function readFiles({csv = VALID_ROWS, json = SETTINGS}) {
 test.each([
   ['a byte-order mark and CRLF', `\uFEFF${HEADER}\r\n${GATE_ROW}\r\n`],
   ['title rows and empty rows', `UNILAG landmarks,,,,,\n\n${HEADER}\n,,,,,\n${GATE_ROW}\n\n`],
+  ['an extra column', `${HEADER},Remarks\n${GATE_ROW},Checked in May`],
   ['tabs', `${HEADER}\n${GATE_ROW}`.replaceAll(',', '\t')],
   [
     'semicolons and decimal commas',

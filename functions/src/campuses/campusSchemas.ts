@@ -24,7 +24,12 @@ export const campusDetailsSchema = z.strictObject({
   name: createLineSchema(TEXT_LIMITS.name),
   shortName: createLineSchema(MAX_SHORT_NAME_LENGTH),
   city: createLineSchema(TEXT_LIMITS.name),
-  countryCode: z.enum(['NG', 'GH']),
+  countryCode: z
+    .string()
+    .max(8)
+    .trim()
+    .toUpperCase()
+    .pipe(z.enum(['NG', 'GH'])),
   center: coordinatesSchema,
   idRegex: patternSchema,
   staffIdRegex: patternSchema,
