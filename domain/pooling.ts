@@ -81,21 +81,37 @@ function createStops(request: RoutableRequest, roadDistanceFactor: number): [Rou
   ];
 }
 
-/** Every stop order that keeps `stops` in sequence and has `pickup` before `dropoff`. */
-function listInsertions(stops: RouteStop[], pickup: RouteStop, dropoff: RouteStop): RouteStop[][] {
-  const insertions: RouteStop[][] = [];
-  for (let pickupIndex = 0; pickupIndex <= stops.length; pickupIndex++) {
-    for (let dropoffIndex = pickupIndex; dropoffIndex <= stops.length; dropoffIndex++) {
-      insertions.push([
-        ...stops.slice(0, pickupIndex),
-        pickup,
-        ...stops.slice(pickupIndex, dropoffIndex),
-        dropoff,
-        ...stops.slice(dropoffIndex),
-      ]);
+function insertStop(stops: RouteStop[], index: number, stop: RouteStop): RouteStop[] {
+  return [...stops.slice(0, index), stop, ...stops.slice(index)];
+}
+
+/** The stop orders within the limits that keep `route.stops` in sequence and add both stops. */
+function listFeasibleOrders(
+  route: VehicleRoute,
+  [pickup, dropoff]: [RouteStop, RouteStop],
+): RouteStop[][] {
+  const isOnTime = (stops: RouteStop[]): boolean =>
+    route.stops.length === 0 || meetsTimeLimits(stops, estimateArrivalTimes({...route, stops}));
+  const orders: RouteStop[][] = [];
+  for (let pickupIndex = 0; pickupIndex <= route.stops.length; pickupIndex++) {
+    const stopsWithPickup = insertStop(route.stops, pickupIndex, pickup);
+    // A drop-off only adds time, so no position for it can repair a pickup that breaks a limit.
+    if (!isOnTime(stopsWithPickup)) {
+      continue;
+    }
+    for (let index = pickupIndex + 1; index <= stopsWithPickup.length; index++) {
+      const stops = insertStop(stopsWithPickup, index, dropoff);
+      if (getPeakSeatCount(stops) <= route.seatCapacity && isOnTime(stops)) {
+        orders.push(stops);
+      }
     }
   }
-  return insertions;
+  return orders;
+}
+
+/** Whether a vehicle with `stops` may be offered another request. */
+export function canTakeRequests(stops: RouteStop[]): boolean {
+  return stops.every(stop => stop.isPoolable);
 }
 
 /**
@@ -103,26 +119,19 @@ function listInsertions(stops: RouteStop[], pickup: RouteStop, dropoff: RouteSto
  * The detour and wait limits apply only to a vehicle that already has stops.
  */
 export function planRoute(route: VehicleRoute, request: RoutableRequest): RoutePlan | null {
-  const isIdle = route.stops.length === 0;
-  if (!isIdle && !(request.isPoolable && route.stops.every(stop => stop.isPoolable))) {
+  if (route.stops.length > 0 && !(request.isPoolable && canTakeRequests(route.stops))) {
     return null;
   }
-  const currentEndTime = estimateArrivalTimes(route).at(-1) ?? route.now;
-  const [pickup, dropoff] = createStops(request, route.roadDistanceFactor);
-  let bestPlan: RoutePlan | null = null;
-  for (const stops of listInsertions(route.stops, pickup, dropoff)) {
-    const freeSeatCount = route.seatCapacity - getPeakSeatCount(stops);
-    if (freeSeatCount < 0) {
-      continue;
-    }
-    const arrivalTimes = estimateArrivalTimes({...route, stops});
-    const addedMs = arrivalTimes.at(-1)! - currentEndTime;
-    const isFeasible = isIdle || meetsTimeLimits(stops, arrivalTimes);
-    if (isFeasible && (bestPlan === null || addedMs < bestPlan.addedMs)) {
-      bestPlan = {stops, addedMs, freeSeatCount};
-    }
-  }
-  return bestPlan;
+  const getEndTime = (stops: RouteStop[]): EpochMs =>
+    estimateArrivalTimes({...route, stops}).at(-1) ?? route.now;
+  const plans = listFeasibleOrders(route, createStops(request, route.roadDistanceFactor)).map(
+    stops => ({
+      stops,
+      addedMs: getEndTime(stops) - getEndTime(route.stops),
+      freeSeatCount: route.seatCapacity - getPeakSeatCount(stops),
+    }),
+  );
+  return plans.sort((first, second) => first.addedMs - second.addedMs)[0] ?? null;
 }
 
 /** The number of other trips' stops that precede the drop-off of `tripId`. */

@@ -1,23 +1,11 @@
-import type {ReactNode} from 'react';
 import type {FeatureScreens} from '@/shared/navigation';
+import {DriverRatingsScreen} from './screens/DriverRatingsScreen';
 
-export const driverScreens: FeatureScreens = {};
-
-export function DriveTab(): null {
-  return null;
-}
-
-export function EarningsTab(): null {
-  return null;
-}
-
-export function DriverProvider({children}: {children: ReactNode}): ReactNode {
-  return children;
-}
-
-export function DriverStopPill(): null {
-  return null;
-}
-
+export {DriverStopPill} from './components/DriverStopPill';
 export {ModeSwitchPill} from './components/ModeSwitchPill';
+export {DriverProvider} from './DriverProvider';
 export {useModeSwitch} from './hooks/useModeSwitch';
+export {DriveTab} from './screens/DriveTab';
+export {EarningsTab} from './screens/EarningsTab';
+
+export const driverScreens: FeatureScreens = {DriverRatings: DriverRatingsScreen};

@@ -1,0 +1,69 @@
+import type {LandmarkSummary} from '@domain/documents/campus';
+import type {RouteStop, TripRequest} from '@domain/documents/trip';
+import type {LatLng} from '@domain/geography';
+import {useAccount, useLandmarks} from '@/shared/account';
+import {VEHICLE_ICONS} from '@/shared/components';
+import {useDevicePosition, type CampusMapProps, type MapPin} from '@/shared/map';
+import {useObservable} from '@/shared/state/ObservableValue';
+import {useDriverSession} from '../data/driverSession';
+import {useOwnVehicle} from './useOfferSource';
+
+/** To about 110 m, so that the camera does not follow every fix. */
+function roundCoordinates({lat, lng}: LatLng): LatLng {
+  return {lat: Number(lat.toFixed(3)), lng: Number(lng.toFixed(3))};
+}
+
+function createStopPin(kind: 'pickup' | 'dropoff', {id, name, lat, lng}: LandmarkSummary): MapPin {
+  return {kind, id, label: name, lat, lng};
+}
+
+/** The route's stops if there are any, else the offered request, else the campus. */
+export function useDriveMap(
+  stops: RouteStop[],
+  selectedStop: RouteStop | undefined,
+  request: TripRequest | undefined,
+): CampusMapProps {
+  const {center} = useAccount().campus;
+  const landmarks = useLandmarks().data ?? [];
+  const icon = VEHICLE_ICONS[useOwnVehicle().data?.type ?? 'car'];
+  const devicePosition = useDevicePosition();
+  const position = useObservable(useDriverSession().publisher.position) ?? devicePosition;
+  const vehiclePins: MapPin[] = position
+    ? [{kind: 'vehicle', id: 'vehicle', icon, lat: position.lat, lng: position.lng}]
+    : [];
+  const vehicleFocus = vehiclePins.map(roundCoordinates);
+
+  if (selectedStop) {
+    const pins = [selectedStop, ...stops]
+      .map(stop => createStopPin(stop.action, stop.landmark))
+      .filter((pin, index, allPins) => allPins.findIndex(({id}) => id === pin.id) === index);
+    const nextStop = stops.find(stop => stop.landmark.id !== selectedStop.landmark.id);
+    const isHeadingToPickup = selectedStop.action === 'pickup' && nextStop !== undefined;
+    return {
+      pins: [...pins, ...vehiclePins],
+      focus: [...pins, ...vehicleFocus],
+      route: isHeadingToPickup
+        ? {from: selectedStop.landmark, to: nextStop.landmark}
+        : vehicleFocus[0] && {from: vehicleFocus[0], to: selectedStop.landmark},
+    };
+  }
+  if (request) {
+    const pins = [
+      createStopPin('pickup', request.pickup),
+      createStopPin('dropoff', request.dropoff),
+    ];
+    const route = {from: request.pickup, to: request.dropoff};
+    return {pins: [...pins, ...vehiclePins], focus: [...pins, ...vehicleFocus], route};
+  }
+  const landmarkPins = landmarks
+    .filter(landmark => landmark.isPopular)
+    .map(({id, name, category, lat, lng}): MapPin => ({
+      kind: 'landmark',
+      id,
+      label: name,
+      category,
+      lat,
+      lng,
+    }));
+  return {pins: [...landmarkPins, ...vehiclePins], focus: [center, ...landmarkPins]};
+}

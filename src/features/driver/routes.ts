@@ -1,0 +1,7 @@
+export {};
+
+declare module '@/shared/navigation/routes' {
+  interface AppRoutes {
+    DriverRatings: undefined;
+  }
+}
