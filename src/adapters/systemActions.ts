@@ -1,4 +1,4 @@
-import {Linking, Share, Vibration} from 'react-native';
+import {Appearance, Linking, Share, Vibration} from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import {trigger} from 'react-native-haptic-feedback';
 import Clipboard from '@react-native-clipboard/clipboard';
@@ -24,5 +24,6 @@ export const systemActions: SystemActions = {
     kind === 'incomingRequest'
       ? Vibration.vibrate(INCOMING_REQUEST_PATTERN_MS)
       : trigger(HAPTIC_TYPES[kind]),
+  setColorScheme: scheme => Appearance.setColorScheme(scheme === 'system' ? 'unspecified' : scheme),
   hideSplashScreen: () => void BootSplash.hide({fade: true}),
 };

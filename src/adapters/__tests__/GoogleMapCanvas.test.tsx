@@ -12,7 +12,7 @@ const mockCommands = {
 };
 
 jest.mock('react-native-maps', () => {
-  const {useImperativeHandle} = require('react');
+  const {useImperativeHandle} = jest.requireActual('react');
   const createMapsComponent = () =>
     function MapsComponent({ref, children}: {ref: unknown; children: unknown}) {
       useImperativeHandle(ref, () => mockCommands);

@@ -4,7 +4,9 @@ import {requestNotifications} from 'react-native-permissions';
 import type {BackgroundService} from '@/di';
 import {createForegroundService} from '../foregroundService';
 
-jest.mock('react-native-permissions', () => require('../../../dev/testing/permissionsMock'));
+jest.mock('react-native-permissions', () =>
+  jest.requireActual('../../../dev/testing/permissionsMock'),
+);
 jest.mock('react-native-background-actions', () => ({
   start: jest.fn(),
   stop: jest.fn(),

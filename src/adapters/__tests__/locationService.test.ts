@@ -7,7 +7,9 @@ import Geolocation, {
 import type {LocationService} from '@/di';
 import {createLocationService} from '../location/locationService';
 
-jest.mock('react-native-permissions', () => require('../../../dev/testing/permissionsMock'));
+jest.mock('react-native-permissions', () =>
+  jest.requireActual('../../../dev/testing/permissionsMock'),
+);
 jest.mock('@react-native-community/geolocation', () => ({
   setRNConfiguration: jest.fn(),
   requestAuthorization: jest.fn(),

@@ -3,7 +3,9 @@ import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
 import {request} from 'react-native-permissions';
 import {nativeImagePicker} from '../nativeImagePicker';
 
-jest.mock('react-native-permissions', () => require('../../../dev/testing/permissionsMock'));
+jest.mock('react-native-permissions', () =>
+  jest.requireActual('../../../dev/testing/permissionsMock'),
+);
 jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),
   launchImageLibrary: jest.fn(),

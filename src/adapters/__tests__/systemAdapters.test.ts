@@ -1,4 +1,4 @@
-import {Linking, Share, Vibration} from 'react-native';
+import {Appearance, Linking, Share, Vibration} from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import Config from 'react-native-config';
 import {trigger} from 'react-native-haptic-feedback';
@@ -59,6 +59,15 @@ describe('systemActions', () => {
   it('vibrates three times for an incoming request', () => {
     systemActions.playHaptic('incomingRequest');
     expect(Vibration.vibrate).toHaveBeenCalledWith([0, 500, 250, 500, 250, 500]);
+  });
+
+  it.each([
+    ['dark', 'dark'],
+    ['system', 'unspecified'],
+  ] as const)('sets the colour scheme %s as %s', (scheme, expected) => {
+    const setColorScheme = jest.spyOn(Appearance, 'setColorScheme').mockImplementation();
+    systemActions.setColorScheme(scheme);
+    expect(setColorScheme).toHaveBeenCalledWith(expected);
   });
 
   it('hides the splash screen', () => {
