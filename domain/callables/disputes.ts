@@ -62,6 +62,8 @@ export interface DisputeDetails {
 
 export interface ReportContext extends Pick<DisputeSubject, 'description' | 'amount'> {
   role: DisputeRole;
+  /** True when a report would freeze an unreleased hold. */
+  isFareHeld: boolean;
   /** The error that `openDispute` would fail with; null when it accepts a report. */
   refusal: 'reportTooEarly' | 'reportWindowClosed' | 'tooManyReports' | null;
 }

@@ -64,7 +64,9 @@ export async function listSafetyDisputes(
   const disputes = await Promise.all(
     disputeIds.map(disputeId => store.getRequired(disputePaths.dispute(disputeId))),
   );
-  return {disputeIds: disputes.filter(({partyIds}) => !partyIds.includes(userId)).map(({id}) => id)};
+  return {
+    disputeIds: disputes.filter(({partyIds}) => !partyIds.includes(userId)).map(({id}) => id),
+  };
 }
 
 export function getDisputeDetails(

@@ -9,9 +9,7 @@ import {describeRoute} from '../trips/tripContext';
 
 /** The subject, with the document that it was derived from. */
 export type LoadedSubject = {subject: DisputeSubject; hold: Hold | null} & (
-  | {type: 'trip'; trip: Trip}
-  | {type: 'seat'; booking: SeatBooking}
-  | {type: 'payment'}
+  {type: 'trip'; trip: Trip} | {type: 'seat'; booking: SeatBooking} | {type: 'payment'}
 );
 
 function listMilestones(

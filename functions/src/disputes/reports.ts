@@ -49,7 +49,8 @@ async function buildReportContext(
     throw new OyenkoError('permissionDenied', `User ${userId} is not a party to ${refId}.`);
   }
   const refusal = await findRefusal(transaction, loaded, userId);
-  return {description, amount, role: userId === payerId ? 'payer' : 'driver', refusal};
+  const role = userId === payerId ? 'payer' : 'driver';
+  return {description, amount, role, isFareHeld: loaded.hold?.state === 'open', refusal};
 }
 
 export function getReportContext(

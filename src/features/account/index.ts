@@ -1,7 +1,17 @@
 import type {FeatureScreens} from '@/shared/navigation';
+import './routes';
+import {AboutScreen} from './screens/AboutScreen';
+import {CampusIdScreen} from './screens/CampusIdScreen';
+import {DeleteAccountScreen} from './screens/DeleteAccountScreen';
+import {DriverApplicationScreen} from './screens/DriverApplicationScreen';
+import {HelpScreen} from './screens/HelpScreen';
 
-export const accountScreens: FeatureScreens = {};
+export {AccountTab} from './screens/AccountTab';
 
-export function AccountTab(): null {
-  return null;
-}
+export const accountScreens: FeatureScreens = {
+  About: AboutScreen,
+  CampusId: CampusIdScreen,
+  DeleteAccount: DeleteAccountScreen,
+  DriverApplication: DriverApplicationScreen,
+  Help: HelpScreen,
+};

@@ -35,9 +35,7 @@ export const accountStrings = {
     switching: 'Switching…',
     becomeDriver: 'Drive with Oyenko',
     becomeDriverDetail: 'Earn between lectures and keep the whole fare',
-    application: 'Driver application',
     departures: 'Inter-city trips and shuttles',
-    reports: 'My reports',
     balanceRequest: 'Get your balance back',
     admin: 'Administration',
     adminDetail: 'Verification, fares, events and disputes',
@@ -47,7 +45,7 @@ export const accountStrings = {
     title: 'Campus ID',
     add: 'Add your campus ID',
     addDetail: 'Stop paying the {{percent}}% guest surcharge',
-    status: {pending: 'In review', verified: 'Verified', rejected: 'Not verified'},
+    status: {pending: 'In review', verified: 'Verified'},
     notice: {
       none: 'Students and staff pay no guest surcharge, and can apply to drive.',
       pending: 'The transport office is checking your ID. If you mistyped it, correct it here.',
@@ -63,7 +61,12 @@ export const accountStrings = {
   },
   application: {
     title: 'Driver application',
-    status: {pending: 'In review', approved: 'Approved', rejected: 'Needs changes', suspended: 'Suspended'},
+    status: {
+      pending: 'In review',
+      approved: 'Approved',
+      rejected: 'Needs changes',
+      suspended: 'Suspended',
+    },
     intro: 'Tell us about your vehicle. The transport office checks every driver.',
     idTitle: 'Add your campus ID first',
     idBody: 'Only students and staff with a verified ID can drive.',
@@ -88,6 +91,7 @@ export const accountStrings = {
     photoMissing: 'Add a photo of your vehicle.',
     photoIncomplete: 'Wait for this photo to upload.',
     submit: 'Send application',
+    checkFields: 'Check the fields marked in red.',
     resubmit: 'Send it again',
     edit: 'Change my application',
     vehicleName: '{{colour}} {{make}}',
@@ -165,6 +169,7 @@ export const accountStrings = {
   signOut: {
     label: 'Sign out',
     title: 'Sign out?',
+    confirm: 'Yes, sign out',
     body: 'Your wallet and trips stay in your account. You’ll need a new code to sign in.',
   },
   otherDevices: {
@@ -189,7 +194,10 @@ export const accountStrings = {
       trip: {title: 'You have a trip in progress', detail: 'Finish or cancel it.'},
       seat: {title: 'You have an open seat booking or trip', detail: 'Complete or cancel it.'},
       dispute: {title: 'A case is in review', detail: 'Wait for the transport office to decide.'},
-      hold: {title: 'Some of your money is held', detail: 'It is freed when its trip or case ends.'},
+      hold: {
+        title: 'Some of your money is held',
+        detail: 'It is freed when its trip or case ends.',
+      },
       topup: {title: 'A top-up is pending', detail: 'Wait for it to arrive or expire.'},
       withdrawal: {title: 'A withdrawal is pending', detail: 'Wait for your bank to confirm it.'},
       debt: {title: 'Your wallet owes money', detail: 'Top up to clear it.'},

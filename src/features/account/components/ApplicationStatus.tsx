@@ -1,0 +1,113 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {UserAccount, Vehicle} from '@domain/documents/user';
+import {getDrivingBlocker} from '@domain/tripRules';
+import {useModeSwitch} from '@/features/driver';
+import {ImageThumbnail} from '@/features/images';
+import {useAccount} from '@/shared/account';
+import {PlateTag, VEHICLE_ICONS} from '@/shared/components';
+import {
+  AppText,
+  Button,
+  Card,
+  Column,
+  EmptyState,
+  InlineNotice,
+  ListRow,
+  Row,
+  Screen,
+  SubmitButton,
+} from '@/shared/design-system';
+import {useAppNavigation} from '@/shared/navigation';
+
+const STATE_ARTWORK = {
+  pending: {icon: 'clipboard-text-clock-outline', tone: 'yellow'},
+  approved: {icon: 'check-decagram', tone: 'green'},
+  idNotVerified: {icon: 'card-account-details-outline', tone: 'yellow'},
+  suspended: {icon: 'steering-off', tone: 'red'},
+} as const;
+
+function getApplicationState(user: UserAccount): keyof typeof STATE_ARTWORK {
+  const blocker = getDrivingBlocker(user);
+  if (blocker === 'suspended' || blocker === 'idNotVerified') {
+    return blocker;
+  }
+  return blocker === null ? 'approved' : 'pending';
+}
+
+function VehicleCard({vehicle}: {vehicle: Vehicle}): ReactElement {
+  const {t} = useTranslation(['account', 'common']);
+  const {type, colour, make, seats} = vehicle;
+  const photos = [
+    {imageId: vehicle.licenceImageId, label: t('application.licence')},
+    {imageId: vehicle.photoImageId, label: t('application.photo')},
+  ];
+  return (
+    <Card gap="sm">
+      <ListRow
+        icon={VEHICLE_ICONS[type]}
+        tone="green"
+        title={t('application.vehicleName', {colour, make})}
+        subtitle={`${t(`common:vehicleType.${type}`)} · ${t('common:seats', {count: seats})}`}
+        trailing={<PlateTag plate={vehicle.plate} />}
+      />
+      <Row gap="md" align="flex-start">
+        {photos.map(
+          ({imageId, label}) =>
+            imageId !== null && (
+              <Column key={label} fill gap="xs">
+                <ImageThumbnail
+                  imageId={imageId}
+                  label={label}
+                  size={{width: '100%', height: 96}}
+                />
+                <AppText variant="caption">{label}</AppText>
+              </Column>
+            ),
+        )}
+      </Row>
+    </Card>
+  );
+}
+
+function StartDrivingButton(): ReactElement {
+  const {t} = useTranslation('account');
+  const navigation = useAppNavigation();
+  const modeSwitch = useModeSwitch();
+  return (
+    <SubmitButton
+      label={t('menu.switchMode', {mode: modeSwitch.label})}
+      error={modeSwitch.error}
+      isPending={modeSwitch.isPending}
+      onPress={async () => (await modeSwitch.run()) && navigation.popTo('Tabs')}
+    />
+  );
+}
+
+export function ApplicationStatus(props: {vehicle: Vehicle; onEdit: () => void}): ReactElement {
+  const {t} = useTranslation('account');
+  const navigation = useAppNavigation();
+  const {user} = useAccount();
+  const state = getApplicationState(user);
+  const footers = {
+    pending: <Button variant="secondary" label={t('application.edit')} onPress={props.onEdit} />,
+    approved: user.mode === 'rider' && <StartDrivingButton />,
+    idNotVerified: (
+      <Button label={t('application.idAction')} onPress={() => navigation.navigate('CampusId')} />
+    ),
+    suspended: null,
+  };
+  return (
+    <Screen title={t('application.title')} footer={footers[state]}>
+      <EmptyState
+        {...STATE_ARTWORK[state]}
+        title={t(`application.state.${state}.title`)}
+        body={t(`application.state.${state}.body`)}
+      />
+      {state === 'suspended' && user.suspensionReason !== null && (
+        <InlineNotice tone="red" text={t('suspended.reason', {reason: user.suspensionReason})} />
+      )}
+      <VehicleCard vehicle={props.vehicle} />
+    </Screen>
+  );
+}
