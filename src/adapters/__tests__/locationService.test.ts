@@ -153,6 +153,14 @@ describe('watchPosition', () => {
     expect(onLost).toHaveBeenCalledTimes(1);
   });
 
+  it('reports a denied permission as a lost position', async () => {
+    jest.mocked(check).mockResolvedValue('denied');
+    const onLost = jest.fn();
+    location.watchPosition(jest.fn(), onLost);
+    await jest.advanceTimersByTimeAsync(0);
+    expect(onLost).toHaveBeenCalledTimes(1);
+  });
+
   it('restarts the native watch 10 s after an error on Android', () => {
     jest.replaceProperty(Platform, 'OS', 'android');
     location.watchPosition(jest.fn(), jest.fn());

@@ -74,6 +74,8 @@ export function createLocationService(): LocationService {
       if (Platform.OS === 'ios') {
         Geolocation.requestAuthorization(undefined, onLost);
       }
+      // Without permission, a Play services watch stays silent instead of failing.
+      getPermission().then(permission => permission !== 'granted' && onLost(), onLost);
       let lastReportedAt = -Infinity;
       return stream.subscribe({
         onLost,
