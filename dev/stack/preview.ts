@@ -38,7 +38,10 @@ function createViteConfig(): InlineConfig {
 }
 
 export async function startPreviewDevServer(): Promise<void> {
-  await (await createServer(createViteConfig())).listen();
+  const server = await createServer(createViteConfig());
+  // Outside its root Vite watches single files, and loses one that an editor or git replaces.
+  server.watcher.add(['src', 'domain', 'dev'].map(directory => path.resolve(directory)));
+  await server.listen();
 }
 
 /** Serves a minified production build, which loads much faster than the dev server's modules. */
