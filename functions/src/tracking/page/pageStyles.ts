@@ -33,7 +33,7 @@ symbol { fill: none; stroke: currentColor; stroke-width: 2; stroke-linecap: roun
 .route { margin-top: 14px; padding: 8px 8px 12px; border-radius: 12px; background: var(--green-tint); }
 .route svg { display: block; width: 100%; color: #FDE047; }
 .route p { display: flex; padding: 0 6px; color: var(--heading); font-size: 14px; font-weight: 600; line-height: 20px; }
-.route span { flex: 1; min-width: 0; }
+.route span { flex: auto; min-width: 30%; }
 .route span + span { margin-left: 12px; text-align: right; }
 .road, .travelled { fill: none; stroke: var(--green); stroke-width: 5; stroke-linecap: round; }
 .road { stroke-dasharray: 1 10; opacity: .45; }

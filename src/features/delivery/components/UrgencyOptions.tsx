@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDriverAvailability} from '@/features/booking';
 import {useAccount} from '@/shared/account';
-import {Column, FieldFrame, InlineNotice, OptionCard} from '@/shared/design-system';
+import {Column, InlineNotice, OptionCard} from '@/shared/design-system';
 import {useFormatters} from '@/shared/formatting';
 import type {DeliveryBooking} from '../hooks/useDeliveryBooking';
 
@@ -18,7 +18,7 @@ export function UrgencyOptions(props: {delivery: DeliveryBooking; pickupId: stri
   const surcharge = formatAmount(useAccount().campus.tariff.urgentSurcharge);
   const availability = useDriverAvailability(pickupId);
   return (
-    <FieldFrame label={t('urgency.label')}>
+    <>
       <Column role="radiogroup" aria-label={t('urgency.label')} gap="sm">
         {URGENCY_ICONS.map(([urgency, icon]) => (
           <OptionCard
@@ -35,6 +35,6 @@ export function UrgencyOptions(props: {delivery: DeliveryBooking; pickupId: stri
       {availability?.driverCount === 0 && (
         <InlineNotice tone="yellow" text={t('urgency.noDrivers')} />
       )}
-    </FieldFrame>
+    </>
   );
 }

@@ -1,6 +1,5 @@
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard} from 'react-native';
 import type {Urgency} from '@domain/documents/trip';
 import {calculateDeliveryFare, type Fare} from '@domain/fares';
 import {TEXT_LIMITS} from '@domain/text';
@@ -20,7 +19,10 @@ export interface DeliveryBooking {
   setUrgency(urgency: Urgency): void;
   payment: ReturnType<typeof usePaymentChoice>;
   fares: Record<Urgency, Fare>;
+  /** Shows the fields' errors and focuses the first invalid one. */
+  validateParcel(): boolean;
   hasUnsavedInput: boolean;
+  isAtDeliveryLimit: boolean;
   disabledReason: string | undefined;
   booking: Action<[]>;
 }
@@ -41,13 +43,13 @@ export function useDeliveryBooking({pickup, dropoff, distanceKm}: RouteDetails):
     urgent: calculateDeliveryFare({distanceKm, urgency: 'urgent'}, payment.terms),
   };
 
-  const booking = useAction(async () => {
+  function validateParcel(): boolean {
     const [invalidField] = [recipient, description].filter(field => !field.validate());
-    if (invalidField) {
-      invalidField.fieldProps.ref.current?.focus();
-      return;
-    }
-    Keyboard.dismiss();
+    invalidField?.fieldProps.ref.current?.focus();
+    return invalidField === undefined;
+  }
+
+  const booking = useAction(async () => {
     const trip = await server.call('requestDelivery', {
       tripId,
       pickupId: pickup.id,
@@ -62,7 +64,7 @@ export function useDeliveryBooking({pickup, dropoff, distanceKm}: RouteDetails):
     openBookedTrip(trip);
   });
 
-  // The server booked the delivery but its reply was lost; a retry would only confuse the sender.
+  // The account's listener reveals a booking that succeeded although its reply was lost.
   const bookedTrip = booking.error && activeDeliveries.find(trip => trip.tripId === tripId);
   useEffect(() => {
     if (bookedTrip) {
@@ -71,8 +73,10 @@ export function useDeliveryBooking({pickup, dropoff, distanceKm}: RouteDetails):
     }
   });
 
+  const isAtDeliveryLimit = activeDeliveries.length >= MAX_ACTIVE_TRIPS.delivery;
+
   function getDisabledReason(): string | undefined {
-    if (activeDeliveries.length >= MAX_ACTIVE_TRIPS.delivery) {
+    if (isAtDeliveryLimit) {
       return t('errors:tooManyActiveDeliveries');
     }
     if (photo.isIncomplete) {
@@ -88,7 +92,9 @@ export function useDeliveryBooking({pickup, dropoff, distanceKm}: RouteDetails):
     setUrgency,
     payment,
     fares,
+    validateParcel,
     hasUnsavedInput: recipient.text !== '' || description.text !== '' || photo.status !== 'empty',
+    isAtDeliveryLimit,
     disabledReason: getDisabledReason(),
     booking,
   };

@@ -1,21 +1,21 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  BookingFooter,
-  PaymentChoice,
-  RouteUnavailable,
-  useRouteDetails,
-  type RouteDetails,
-} from '@/features/booking';
+import {Keyboard} from 'react-native';
+import {RouteUnavailable, useRouteDetails, type RouteDetails} from '@/features/booking';
 import {ImageField} from '@/features/images';
-import {useAccount} from '@/shared/account';
-import {FareBreakdown} from '@/shared/components';
-import {Column, DiscardGuard, FieldFrame, Screen, TextField} from '@/shared/design-system';
+import {
+  Button,
+  Column,
+  DiscardGuard,
+  InlineNotice,
+  Screen,
+  TextField,
+} from '@/shared/design-system';
 import {useFormatters} from '@/shared/formatting';
 import type {RouteSelection, ScreenProps} from '@/shared/navigation';
+import {ConfirmDeliverySheet} from '../components/ConfirmDeliverySheet';
 import {DeliveryRoute} from '../components/DeliveryRoute';
 import {ProhibitedItems} from '../components/ProhibitedItems';
-import {UrgencyOptions} from '../components/UrgencyOptions';
 import {useDeliveryBooking} from '../hooks/useDeliveryBooking';
 
 interface DeliveryFormProps {
@@ -24,24 +24,31 @@ interface DeliveryFormProps {
 }
 
 function DeliveryForm({route, onRouteChange}: DeliveryFormProps): ReactElement {
-  const {t} = useTranslation('delivery');
-  const {currency} = useAccount().campus;
+  const {t} = useTranslation(['delivery', 'common', 'errors']);
   const {formatAmount, formatDistance} = useFormatters();
   const delivery = useDeliveryBooking(route);
-  const {recipient, description, payment} = delivery;
-  const fare = delivery.fares[delivery.urgency];
-  const footer = (
-    <BookingFooter
-      label={t('request', {amount: formatAmount(fare.amountDue)})}
-      footnote={t(`${payment.terms.paymentMethod}Footnote`)}
-      fare={fare}
-      payment={payment}
-      booking={delivery.booking}
-      disabledReason={delivery.disabledReason}
-    />
-  );
+  const {recipient, description} = delivery;
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function openConfirmation(): void {
+    if (delivery.validateParcel()) {
+      Keyboard.dismiss();
+      setIsConfirming(true);
+    }
+  }
+
   return (
-    <Screen isPlain title={t('title')} footer={footer}>
+    <Screen
+      isPlain
+      title={t('title')}
+      subtitle={t('subtitle', {
+        distance: formatDistance(route.distanceKm),
+        amount: formatAmount(delivery.fares.standard.amountDue),
+      })}
+      footer={<Button label={t('common:continue')} onPress={openConfirmation} />}>
+      {delivery.isAtDeliveryLimit && !isConfirming && (
+        <InlineNotice tone="yellow" text={t('errors:tooManyActiveDeliveries')} />
+      )}
       <Column gap="lg">
         <DeliveryRoute route={route} onChange={onRouteChange} />
         <TextField
@@ -54,14 +61,15 @@ function DeliveryForm({route, onRouteChange}: DeliveryFormProps): ReactElement {
           onSubmitEditing={() => description.fieldProps.ref.current?.focus()}
         />
         <TextField {...description.fieldProps} autoComplete="off" returnKeyType="done" />
-        <ImageField label={t('photo.label')} upload={delivery.photo} />
-        <UrgencyOptions delivery={delivery} pickupId={route.pickup.id} />
-        <FieldFrame label={t('payment')}>
-          <PaymentChoice payment={payment} />
-        </FieldFrame>
-        <FareBreakdown fare={fare} currency={currency} note={formatDistance(route.distanceKm)} />
+        <ImageField isOptional label={t('photo.label')} upload={delivery.photo} />
         <ProhibitedItems />
       </Column>
+      <ConfirmDeliverySheet
+        route={route}
+        delivery={delivery}
+        isOpen={isConfirming}
+        onClose={() => setIsConfirming(false)}
+      />
       <DiscardGuard hasUnsavedInput={delivery.hasUnsavedInput} />
     </Screen>
   );

@@ -45,11 +45,17 @@ function UploadStatus({upload}: {upload: ImageUpload}): ReactElement {
   );
 }
 
+interface ImageFieldProps extends FieldMessages {
+  upload: ImageUpload;
+  /** Marks the field's label, but not the viewer's title, as optional. */
+  isOptional?: boolean;
+}
+
 /** A form's photo: add, upload progress, retry, replace and remove. */
-export function ImageField(props: FieldMessages & {upload: ImageUpload}): ReactElement {
-  const {upload, ...messages} = props;
+export function ImageField(props: ImageFieldProps): ReactElement {
+  const {upload, isOptional, ...messages} = props;
   const {label} = messages;
-  const {t} = useTranslation('images');
+  const {t} = useTranslation(['images', 'common']);
   const styles = useStyles();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const error = useErrorText(upload.error) ?? messages.error;
@@ -61,7 +67,10 @@ export function ImageField(props: FieldMessages & {upload: ImageUpload}): ReactE
   }
 
   return (
-    <FieldFrame {...messages} error={error}>
+    <FieldFrame
+      {...messages}
+      label={isOptional ? t('common:optional', {label}) : label}
+      error={error}>
       {upload.status === 'empty' ? (
         <Touchable
           aria-label={t('field.addLabel', {label})}

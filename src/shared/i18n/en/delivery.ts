@@ -1,21 +1,23 @@
 export const deliveryStrings = {
   title: 'Send a parcel',
+  subtitle: '{{distance}} · from {{amount}}',
+  confirmTitle: 'Confirm your delivery',
   recipient: {
     label: 'Recipient’s name',
     placeholder: 'Who will collect it?',
-    hint: 'They don’t need the app. You’ll get a link and a PIN to send them.',
+    hint: 'They don’t need the app. You send them a link.',
     empty: 'Enter the name of the person who will collect it.',
     tooLong: 'Use at most {{limit}} characters.',
   },
   description: {
     label: 'What are you sending?',
-    placeholder: 'Lab report in a blue folder',
+    placeholder: 'For example, a lab report',
     hint: 'Drivers see this before they accept.',
     empty: 'Describe the item, so that the driver knows what to expect.',
     tooLong: 'Use at most {{limit}} characters. You have {{length}}.',
   },
   photo: {
-    label: 'Photo of the item (optional)',
+    label: 'Photo of the item',
     uploading: 'Waiting for your photo to upload.',
     failed: 'Your photo didn’t upload. Retry it or remove it.',
   },
@@ -27,7 +29,6 @@ export const deliveryStrings = {
     urgentNote: 'Drivers see it first · +{{surcharge}}',
     noDrivers: 'No drivers are online now. We’ll search for 5 minutes, at no charge.',
   },
-  payment: 'Payment',
   prohibited: {
     title: 'What you can’t send',
     money: 'Cash, bank cards or jewellery',
