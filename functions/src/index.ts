@@ -1,6 +1,7 @@
 import {initializeApp} from 'firebase-admin/app';
 import {getAuth} from 'firebase-admin/auth';
 import {getFirestore} from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
 import {defineInt} from 'firebase-functions/params';
 import {createHttpSmsSender} from './adapters/httpSmsSender';
 import {createInboxPushSender} from './adapters/inboxPushSender';
@@ -33,6 +34,7 @@ function createDependencies(): ServerDependencies {
       },
       customerDomain: environment.PAYSTACK_CUSTOMER_DOMAIN,
       timeoutMs: 10_000,
+      logFailure: logger.warn,
     }),
     settings: {
       signInCodeKey: environment.SIGN_IN_CODE_KEY,

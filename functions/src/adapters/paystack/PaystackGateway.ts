@@ -84,7 +84,7 @@ export class PaystackGateway implements PaymentGateway {
       }
       cursorQuery = {next: nextCursor};
     }
-    throw createUnavailableError('/bank', `more than ${MAX_BANK_PAGE_COUNT} pages.`);
+    throw createUnavailableError(this.settings, '/bank', `more than ${MAX_BANK_PAGE_COUNT} pages.`);
   }
 
   async resolveAccount(
@@ -148,7 +148,7 @@ export class PaystackGateway implements PaymentGateway {
   ): Promise<{data: Data; nextCursor: string | null}> {
     const reply = await callPaystack(this.settings, request);
     if (!reply.isAccepted) {
-      throw createUnavailableError(request.path, reply.message);
+      throw createUnavailableError(this.settings, request.path, reply.message);
     }
     return reply;
   }
@@ -163,6 +163,6 @@ export class PaystackGateway implements PaymentGateway {
     if (reply.httpStatus === 404 || reply.httpStatus === 422 || /not found/i.test(reply.message)) {
       return null;
     }
-    throw createUnavailableError(request.path, reply.message);
+    throw createUnavailableError(this.settings, request.path, reply.message);
   }
 }

@@ -1,4 +1,3 @@
-import * as logger from 'firebase-functions/logger';
 import {z} from 'zod';
 import {OyenkoError} from '@domain/errors';
 import type {Currency} from '@domain/money';
@@ -10,6 +9,7 @@ export interface PaystackSettings {
   /** Paystack requires an e-mail address, so each customer is `<uid>@<customerDomain>`. */
   customerDomain: string;
   timeoutMs: number;
+  logFailure?(message: string): void;
 }
 
 export interface PaystackRequest<Data> {
@@ -36,20 +36,25 @@ const envelopeSchema = z.object({
 });
 
 /** `path` has no query string, which can contain an account number. */
-export function createUnavailableError(path: string, reason: string): OyenkoError {
+export function createUnavailableError(
+  settings: PaystackSettings,
+  path: string,
+  reason: string,
+): OyenkoError {
   const message = `Paystack ${path} failed: ${reason}`;
-  logger.warn(message);
+  settings.logFailure?.(message);
   return new OyenkoError('gatewayUnavailable', message);
 }
 
 /** Rejects with `gatewayUnavailable` after a timeout, a 429, a 5xx or a malformed body. */
 export async function callPaystack<Data>(
-  {baseUrl, secretKeys, timeoutMs}: PaystackSettings,
+  settings: PaystackSettings,
   {currency, path, query, body, schema}: PaystackRequest<Data>,
 ): Promise<PaystackReply<Data>> {
+  const {baseUrl, secretKeys, timeoutMs} = settings;
   const secretKey = secretKeys[currency];
   if (secretKey === undefined) {
-    throw createUnavailableError(path, `currency ${currency} has no secret key.`);
+    throw createUnavailableError(settings, path, `currency ${currency} has no secret key.`);
   }
   try {
     const response = await fetch(
@@ -70,6 +75,6 @@ export async function callPaystack<Data>(
     }
     throw new Error(`HTTP ${response.status}: ${message}`);
   } catch (error) {
-    throw createUnavailableError(path, (error as Error).message);
+    throw createUnavailableError(settings, path, (error as Error).message);
   }
 }
