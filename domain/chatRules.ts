@@ -1,7 +1,7 @@
 import type {Conversation} from './documents/chat';
 import {SECOND_MS, type EpochMs} from './time';
 
-/** The app reports typing at most this often. */
+/** The app reports typing of one draft at most this often. */
 export const TYPING_THROTTLE_MS = 8 * SECOND_MS;
 /** Longer than the throttle, so that the typing line stays on while the user keeps typing. */
 export const TYPING_TIMEOUT_MS = 10 * SECOND_MS;

@@ -17,16 +17,17 @@ export interface ComposerState {
   send: Action<[]>;
 }
 
-/** Returns a function to call on each keystroke. It reaches the server once per throttle period. */
+/** Returns a function to call on each keystroke. Reports of one draft are throttled. */
 function useTypingReport(conversationId: string, messageId: string): () => void {
   const {crashReporter} = useDependencies();
   const {server, clock} = useServices();
-  const lastReportedAt = useRef(0);
+  const lastReport = useRef({messageId: '', reportedAt: 0});
   return () => {
-    if (clock.now() - lastReportedAt.current < TYPING_THROTTLE_MS) {
+    const elapsedMs = clock.now() - lastReport.current.reportedAt;
+    if (lastReport.current.messageId === messageId && elapsedMs < TYPING_THROTTLE_MS) {
       return;
     }
-    lastReportedAt.current = clock.now();
+    lastReport.current = {messageId, reportedAt: clock.now()};
     // A report that fails is not retried: it would be out of date.
     server.call('reportTyping', {conversationId, messageId}).catch(error => {
       if (hasErrorCode(error, 'internal')) {

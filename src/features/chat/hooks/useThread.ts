@@ -38,7 +38,7 @@ export function useThread(conversationId: string): Thread {
     [allEntries, conversationId],
   );
 
-  // A connected listener includes every acknowledged write, so the outbox can let go of those.
+  // A connected listener includes every acknowledged write, so those entries can be removed.
   useEffect(() => {
     if (!messages.isStale) {
       entries.filter(({status}) => status === 'sent').forEach(({id}) => outbox.remove(id));
@@ -53,7 +53,7 @@ export function useThread(conversationId: string): Thread {
   );
 
   const counterpartId = conversation ? getCounterpartId(conversation, user.id) : '';
-  const typing = conversation?.typing[counterpartId];
+  const typing = document.isStale ? undefined : conversation?.typing[counterpartId];
   const hasTypingExpired = useHasPassed(typing?.expiresAt ?? null);
   const isDriver = conversation ? conversation.driverId === user.id : user.mode === 'driver';
 

@@ -49,7 +49,7 @@ function BannerCard(props: {notification: InboxNotification; onDismiss(): void})
   }
 
   return (
-    <Animated.View style={[styles.card, {top: top + space.sm}, enterStyle]}>
+    <Animated.View style={[styles.card, {top: top + space.xs}, enterStyle]}>
       <Touchable onPress={openNotification} style={styles.content}>
         <IconTile {...getTargetStyle(target)} />
         <Column fill>
