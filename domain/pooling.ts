@@ -5,6 +5,8 @@ import {MINUTE_MS, SECOND_MS, type EpochMs} from './time';
 export const STOP_DURATION_MS = 20 * SECOND_MS;
 export const MAX_DETOUR_MS = 3 * MINUTE_MS;
 export const MAX_PICKUP_WAIT_MS = 10 * MINUTE_MS;
+/** How much one new request may postpone the pickup of an accepted rider. */
+const MAX_PICKUP_DELAY_MS = 3 * MINUTE_MS;
 
 export interface VehicleRoute {
   position: LatLng;
@@ -90,8 +92,17 @@ function listFeasibleOrders(
   route: VehicleRoute,
   [pickup, dropoff]: [RouteStop, RouteStop],
 ): RouteStop[][] {
-  const isOnTime = (stops: RouteStop[]): boolean =>
-    route.stops.length === 0 || meetsTimeLimits(stops, estimateArrivalTimes({...route, stops}));
+  const plannedTimes = estimateArrivalTimes(route);
+  function isOnTime(stops: RouteStop[]): boolean {
+    const arrivalTimes = estimateArrivalTimes({...route, stops});
+    // A rider who has been shown an arrival time must not be passed over for a whole other trip.
+    const keepsPickupTimes = route.stops.every(
+      (stop, index) =>
+        stop.action === 'dropoff' ||
+        arrivalTimes[stops.indexOf(stop)]! - plannedTimes[index]! <= MAX_PICKUP_DELAY_MS,
+    );
+    return route.stops.length === 0 || (keepsPickupTimes && meetsTimeLimits(stops, arrivalTimes));
+  }
   const orders: RouteStop[][] = [];
   for (let pickupIndex = 0; pickupIndex <= route.stops.length; pickupIndex++) {
     const stopsWithPickup = insertStop(route.stops, pickupIndex, pickup);

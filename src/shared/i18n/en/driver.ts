@@ -88,7 +88,7 @@ export const driverStrings = {
   stop: {
     action: {
       ride: {pickup: 'Pick up', dropoff: 'Drop off'},
-      delivery: {pickup: 'Collect parcel', dropoff: 'Deliver parcel'},
+      delivery: {pickup: 'Parcel pickup', dropoff: 'Parcel drop-off'},
     },
     returnParcel: 'Return parcel',
     minutesAway: '{{count}} min away',
