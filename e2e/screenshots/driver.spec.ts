@@ -63,6 +63,7 @@ test('pooled rides', async ({backend, openPhone}) => {
   await phone.press('I’ve arrived');
   await phone.expectText('knows you’re here');
   await phone.capture('drive', 'stop-list');
+  await phone.press('More options');
   await phone.press('Cancel ride');
   await phone.capture('drive', 'cancel');
   await phone.press('Keep the trip');

@@ -8,10 +8,13 @@ import {useDriverRoute} from '../hooks/useDriverRoute';
 export function RouteNotices(): ReactElement {
   const {t} = useTranslation(['driver', 'common']);
   const {resource, steps} = useDriverRoute();
-  const stepNames = steps
+  const allStepNames = steps
     .filter(step => step.status === 'unconfirmed')
     .filter(step => listUnblockedSteps(steps, step.request.tripId).includes(step))
     .map(step => t(`unconfirmed.${step.name}`));
+  const stepNames = [...new Set(allStepNames)];
+  const lastItem = stepNames.pop();
+  const items = stepNames.join(', ');
   return (
     <>
       {resource.error && (
@@ -21,12 +24,14 @@ export function RouteNotices(): ReactElement {
           action={{label: t('common:retry'), onPress: resource.retry}}
         />
       )}
-      {stepNames.length > 0 && (
+      {lastItem !== undefined && (
         <InlineNotice
           tone="yellow"
           icon="cloud-clock-outline"
           title={t('unconfirmed.title')}
-          text={t('unconfirmed.body', {steps: [...new Set(stepNames)].join(', ')})}
+          text={t('unconfirmed.body', {
+            steps: items ? t('unconfirmed.list', {items, lastItem}) : lastItem,
+          })}
         />
       )}
     </>

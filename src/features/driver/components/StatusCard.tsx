@@ -18,6 +18,7 @@ import {
   Toggle,
 } from '@/shared/design-system';
 import {useFormatters} from '@/shared/formatting';
+import {useIsOnline} from '@/shared/services';
 import {useObservable} from '@/shared/state/ObservableValue';
 import {useDriverSession} from '../data/driverSession';
 import {getEarningsTotal, useTodayEarnings} from '../hooks/useEarnings';
@@ -58,7 +59,7 @@ function TodayFigures(): ReactElement {
   );
 }
 
-function LocationNotice({onlineSwitch}: {onlineSwitch: OnlineSwitch}): ReactElement | null {
+export function LocationNotice({onlineSwitch}: {onlineSwitch: OnlineSwitch}): ReactElement | null {
   const {t} = useTranslation(['driver', 'common']);
   const {system} = useDependencies();
   const isLost = useObservable(useDriverSession().publisher.isLocationLost);
@@ -81,12 +82,13 @@ function LocationNotice({onlineSwitch}: {onlineSwitch: OnlineSwitch}): ReactElem
 }
 
 /** The online switch, the reason when it refuses, and today's figures. */
-export function StatusCard(props: {onlineSwitch: OnlineSwitch; hasFigures: boolean}): ReactElement {
-  const {onlineSwitch, hasFigures} = props;
+export function StatusCard({onlineSwitch}: {onlineSwitch: OnlineSwitch}): ReactElement {
   const {isOn, isPending, disabledReason, error, setOn} = onlineSwitch;
   const {t} = useTranslation('driver');
   const styles = useStyles();
-  const settledTitle = t(isOn ? 'status.online' : 'status.offline');
+  const hasFigures = onlineSwitch.blocker === null && onlineSwitch.locationProblem === null;
+  const onlineTitle = t(useIsOnline() ? 'status.online' : 'status.noSignal');
+  const settledTitle = isOn ? onlineTitle : t('status.offline');
   const pendingTitle = t(isOn ? 'status.goingOffline' : 'status.goingOnline');
   return (
     <Column gap="xs" style={[styles.card, hasFigures && styles.cardWithFigures]}>

@@ -37,15 +37,9 @@ export function useDriveMap(
     const pins = [selectedStop, ...stops]
       .map(stop => createStopPin(stop.action, stop.landmark))
       .filter((pin, index, allPins) => allPins.findIndex(({id}) => id === pin.id) === index);
-    const nextStop = stops.find(stop => stop.landmark.id !== selectedStop.landmark.id);
-    const isHeadingToPickup = selectedStop.action === 'pickup' && nextStop !== undefined;
-    return {
-      pins: [...pins, ...vehiclePins],
-      focus: [...pins, ...vehicleFocus],
-      route: isHeadingToPickup
-        ? {from: selectedStop.landmark, to: nextStop.landmark}
-        : vehicleFocus[0] && {from: vehicleFocus[0], to: selectedStop.landmark},
-    };
+    const route = vehicleFocus[0] && {from: vehicleFocus[0], to: selectedStop.landmark};
+    // The camera shows the selected stop and the next one; a whole pooled route would be too small.
+    return {pins: [...pins, ...vehiclePins], focus: [...pins.slice(0, 2), ...vehicleFocus], route};
   }
   if (request) {
     const pins = [

@@ -45,7 +45,7 @@ export function useLocationPublishing(): void {
     const reportError = (error: unknown): void =>
       crashReporter.recordError(error, 'backgroundService');
     const notification = {title: t('background.title'), body: t('background.body')};
-    const starting = backgroundService.start(notification).catch(reportError);
-    return () => void starting.then(() => backgroundService.stop()).catch(reportError);
+    backgroundService.start(notification).catch(reportError);
+    return () => void backgroundService.stop().catch(reportError);
   }, [backgroundService, crashReporter, hasPosition, t]);
 }

@@ -10,7 +10,7 @@ import {OfferActions} from '../components/offer/OfferActions';
 import {OfferDetails} from '../components/offer/OfferDetails';
 import {RiderRatingSheet} from '../components/RiderRatingSheet';
 import {RouteNotices} from '../components/RouteNotices';
-import {StatusCard} from '../components/StatusCard';
+import {LocationNotice, StatusCard} from '../components/StatusCard';
 import {StopAction} from '../components/stops/StopAction';
 import {StopDetails} from '../components/stops/StopDetails';
 import {StopList} from '../components/stops/StopList';
@@ -21,6 +21,7 @@ import {useDriverRoute} from '../hooks/useDriverRoute';
 import {useOnlineSwitch} from '../hooks/useOnlineSwitch';
 import {usePlacedOffer} from '../hooks/usePlacedOffer';
 import {useEndedTrips} from '../hooks/useRouteTracking';
+import {useSelectedStop} from '../hooks/useSelectedStop';
 
 export function DriveTab(): ReactElement {
   const {isDriveTabFocused} = useDriverSession();
@@ -28,10 +29,9 @@ export function DriveTab(): ReactElement {
   const onlineSwitch = useOnlineSwitch();
   const {stops} = useDriverRoute();
   const [endedTrips, dismissEndedTrip] = useEndedTrips();
-  const [selectedStopKey, setSelectedStopKey] = useState<string | null>(null);
+  const [stop, selectStop] = useSelectedStop(stops);
   // Held here, so that a request that replaces the panel keeps a half-written comment.
   const [ratedTrip, setRatedTrip] = useState<Trip | null>(null);
-  const stop = stops.find(other => getStopKey(other) === selectedStopKey) ?? stops[0];
   const panelOffer = usePlacedOffer('panel');
   const offer = stop ? null : panelOffer;
   const map = useDriveMap(stops, stop, offer?.request);
@@ -48,10 +48,13 @@ export function DriveTab(): ReactElement {
     return onlineSwitch.isOn ? null : <IdleAction onlineSwitch={onlineSwitch} />;
   }
 
-  const controls = (
+  // On a trip the switch cannot be used, so the map gets its space.
+  const controls = stop ? (
+    <LocationNotice onlineSwitch={onlineSwitch} />
+  ) : (
     <>
-      <StatusCard onlineSwitch={onlineSwitch} hasFigures={!stop && onlineSwitch.blocker === null} />
-      {!stop && !offer && (
+      <StatusCard onlineSwitch={onlineSwitch} />
+      {!offer && (
         <MapControls>
           <ModeSwitchPill />
           <NotificationBell />
@@ -65,13 +68,7 @@ export function DriveTab(): ReactElement {
         <RouteNotices />
         {offer && <OfferDetails key={offer.request.id} offer={offer} />}
         {stop && <StopDetails key={getStopKey(stop)} stop={stop} />}
-        {stop && stops.length > 1 && (
-          <StopList
-            stops={stops}
-            selectedStop={stop}
-            onSelect={selectedStop => setSelectedStopKey(getStopKey(selectedStop))}
-          />
-        )}
+        {stop && <StopList stops={stops} selectedStop={stop} onSelect={selectStop} />}
         {!offer &&
           endedTrips.map(reference => (
             <EndedTripCard

@@ -1,20 +1,14 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {LandmarkSummary} from '@domain/documents/campus';
-import type {Delivery, RouteStop, Trip} from '@domain/documents/trip';
+import type {Delivery, RouteStop} from '@domain/documents/trip';
 import {estimateTravelMs} from '@domain/geography';
-import {useDependencies} from '@/di';
-import {useUnreadCount} from '@/features/chat';
 import {ImageThumbnail} from '@/features/images';
 import {useAccount} from '@/shared/account';
-import {PartyRow} from '@/shared/components';
 import {
   AppText,
   Badge,
-  Button,
   Column,
   ErrorNotice,
-  IconButton,
   IconTile,
   InlineNotice,
   ResourceView,
@@ -22,17 +16,12 @@ import {
   RowsSkeleton,
 } from '@/shared/design-system';
 import {toDisplayMinutes, useFormatters} from '@/shared/formatting';
-import {useAppNavigation} from '@/shared/navigation';
 import {useObservable} from '@/shared/state/ObservableValue';
 import {useDriverSession} from '../../data/driverSession';
 import {useStopTrip, type StopTrip} from '../../hooks/useStopTrip';
 import {PickupWait} from './PickupWait';
 import {RecipientWait} from './RecipientWait';
-import {WithdrawButton} from './WithdrawButton';
-
-function getDirectionsUrl({lat, lng}: LandmarkSummary): string {
-  return `https://www.google.com/maps/dir/?api=1&destination=${lat},${lng}&travelmode=driving`;
-}
+import {RequesterRow} from './RequesterRow';
 
 function StopHeading({stop, stopTrip}: {stop: RouteStop; stopTrip: StopTrip}): ReactElement {
   const {t} = useTranslation(['driver', 'common']);
@@ -72,31 +61,6 @@ function StopHeading({stop, stopTrip}: {stop: RouteStop; stopTrip: StopTrip}): R
   );
 }
 
-function RequesterRow({stop, trip}: {stop: RouteStop; trip: Trip}): ReactElement {
-  const {t} = useTranslation('driver');
-  const {system} = useDependencies();
-  const navigation = useAppNavigation();
-  const count = useUnreadCount({refType: trip.kind, refId: trip.id});
-  const buttons = (
-    <Row gap="sm">
-      <IconButton
-        variant="filled"
-        icon="navigation-variant-outline"
-        label={t('stop.directions')}
-        onPress={() => system.openUrl(getDirectionsUrl(stop.landmark))}
-      />
-      <IconButton
-        variant="filled"
-        icon="chat-outline"
-        label={count > 0 ? t('stop.chatUnread', {count}) : t('stop.chat')}
-        badgeCount={count}
-        onPress={() => navigation.navigate('Chat', {conversationId: trip.conversationId!})}
-      />
-    </Row>
-  );
-  return <PartyRow party={trip.requester} trailing={buttons} />;
-}
-
 function ParcelSummary({delivery}: {delivery: Delivery}): ReactElement {
   const {t} = useTranslation('driver');
   return (
@@ -122,7 +86,6 @@ function ParcelSummary({delivery}: {delivery: Delivery}): ReactElement {
 /** The selected stop: where, who, what it pays, and the ways out of it. */
 export function StopDetails({stop}: {stop: RouteStop}): ReactElement {
   const {t} = useTranslation('driver');
-  const navigation = useAppNavigation();
   const stopTrip = useStopTrip(stop);
   const {resource, task, refusal, hasBlockedStep} = stopTrip;
   return (
@@ -133,25 +96,16 @@ export function StopDetails({stop}: {stop: RouteStop}): ReactElement {
       <ResourceView resource={resource} skeleton={<RowsSkeleton rowCount={1} />}>
         {trip => (
           <>
-            <RequesterRow stop={stop} trip={trip} />
+            <RequesterRow
+              trip={trip}
+              landmark={stop.landmark}
+              canWithdraw={task === 'arrive' || task === 'start'}
+            />
             {trip.kind === 'delivery' && <ParcelSummary delivery={trip} />}
             {task === 'start' && trip.state === 'arriving' && <PickupWait trip={trip} />}
             {trip.kind === 'delivery' && trip.state === 'in_progress' && (
               <RecipientWait delivery={trip} />
             )}
-            <Row gap="sm">
-              {(task === 'arrive' || task === 'start') && <WithdrawButton trip={trip} />}
-              <Button
-                isCompact
-                flex={1}
-                variant="secondary"
-                icon="flag-outline"
-                label={t('stop.report')}
-                onPress={() =>
-                  navigation.navigate('ReportProblem', {refType: trip.kind, refId: trip.id})
-                }
-              />
-            </Row>
           </>
         )}
       </ResourceView>

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {RouteStop} from '@domain/documents/trip';
 import {useUnreadCount} from '@/features/chat';
+import {EndpointDot} from '@/shared/components';
 import {
   AppText,
   Column,
@@ -68,9 +69,20 @@ interface StopListProps {
   onSelect(stop: RouteStop): void;
 }
 
-/** The route in driving order. The selected stop's action is the screen's primary button. */
-export function StopList({stops, selectedStop, onSelect}: StopListProps): ReactElement {
+/** A pooled route in driving order. The selected stop's action is the screen's primary button. */
+export function StopList({stops, selectedStop, onSelect}: StopListProps): ReactElement | null {
   const {t} = useTranslation('driver');
+  const lastStop = stops.at(-1)!;
+  if (stops.every(stop => stop.tripId === lastStop.tripId)) {
+    return lastStop === selectedStop ? null : (
+      <Row gap="sm">
+        <EndpointDot endpoint="dropoff" />
+        <AppText fill variant="label">
+          {t('stop.then', {landmark: lastStop.landmark.name})}
+        </AppText>
+      </Row>
+    );
+  }
   return (
     <Column gap="xs">
       <Divider />
