@@ -1,7 +1,7 @@
 import type {Departure, DepartureState, SeatBooking, SeatRoute, Shuttle} from './documents/seats';
 import {buildFare, calculatePercentage, type Fare, type FareLine} from './fares';
 import type {Currency, MinorUnits} from './money';
-import {DAY_MS, HOUR_MS, type EpochMs} from './time';
+import {DAY_MS, getStartOfDay, HOUR_MS, type EpochMs, type TimeZone} from './time';
 
 export const MAX_OFFER_SEATS = 14;
 export const MAX_SHUTTLE_SEATS = 60;
@@ -29,6 +29,12 @@ const MAX_DISCOUNT_PERCENT = 20;
 
 export function describeSeatRoute({origin, destination}: SeatRoute): string {
   return `${origin} → ${destination}`;
+}
+
+/** The calendar day of `time` in `timeZone`. `endAt` is exclusive. */
+export function getDayRange(time: EpochMs, timeZone: TimeZone): {startAt: EpochMs; endAt: EpochMs} {
+  const startAt = getStartOfDay(time, timeZone);
+  return {startAt, endAt: startAt + DAY_MS};
 }
 
 export function getBookedSeatCount({seatsTotal, seatsLeft}: Departure): number {
@@ -140,7 +146,12 @@ export function calculateSeatFare(
   );
 }
 
-export const REFERRAL_CODE_PATTERN = /^[A-Z0-9]{6}$/;
+export function sumSeatFares(bookings: SeatBooking[]): MinorUnits {
+  return bookings.reduce((sum, booking) => sum + booking.fare.total, 0);
+}
+
+export const REFERRAL_CODE_LENGTH = 6;
+export const REFERRAL_CODE_PATTERN = new RegExp(`^[A-Z0-9]{${REFERRAL_CODE_LENGTH}}$`);
 
 /** ` kem-i42 ` → `KEMI42` */
 export function normalizeReferralCode(text: string): string {

@@ -8,8 +8,8 @@ import {
 } from '@domain/queries/seats';
 import {isAwaitingDeparture} from '@domain/seatRules';
 import type {ServerDependencies} from '../core/dependencies';
-import type {DocumentStore} from '../core/DocumentStore';
 import {processMatches} from '../core/processMatches';
+import type {StoreTransaction} from '../core/StoreTransaction';
 import {cancelDeparture} from './departureEndings';
 import {runDepartureTransaction} from './seatContext';
 import {replaceShuttleDriver} from './shuttleDrivers';
@@ -40,15 +40,15 @@ export function withdrawDriverFromDepartures(
 
 /** Whether the user has an open booking, a departure to drive, or a no-show's fare still to come. */
 export async function hasOpenSeatCommitments(
-  store: DocumentStore,
+  transaction: StoreTransaction,
   userId: string,
 ): Promise<boolean> {
-  const counts = await Promise.all([
-    store.count(queryPassengerBookings(userId, true)),
-    store.count(queryDriverBookings(userId, true)),
-    store.count(queryActiveDepartures(userId)),
+  const results = await Promise.all([
+    transaction.query(queryPassengerBookings(userId, true)),
+    transaction.query(queryDriverBookings(userId, true)),
+    transaction.query(queryActiveDepartures(userId)),
   ]);
-  return counts.some(count => count > 0);
+  return results.some(documents => documents.length > 0);
 }
 
 function eraseDriver(driver: DriverSummary | null): DriverSummary | null {

@@ -2,6 +2,7 @@ import type {Shuttle} from '@domain/documents/seats';
 import {OyenkoError} from '@domain/errors';
 import {queryHeldSeatBookings} from '@domain/queries/seats';
 import {removeConversationDriver} from '../chat/conversationLifecycle';
+import {assignDisputeDriver} from '../disputes/openDisputeCase';
 import type {ApprovedDriver} from '../users/guards';
 import {updateBooking, updateDeparture, type SeatContext} from './seatContext';
 import {notifyDepartureDriver, notifyPassenger} from './seatNotifications';
@@ -23,7 +24,10 @@ export async function replaceShuttleDriver(
       throw new OyenkoError('driverIsPassenger', `driverId holds booking ${booking.id}.`);
     }
     if (booking.conversationId !== null) {
-      removeConversationDriver(transaction, booking.conversationId, booking.userId);
+      await removeConversationDriver(transaction, booking.conversationId, booking.userId);
+    }
+    if (newDriver && booking.disputeId !== null) {
+      await assignDisputeDriver(transaction, booking.disputeId, newDriver.user.id);
     }
     const conversationId = openSeatConversation(transaction, {...booking, ...driverFields});
     const changes = {...driverFields, conversationId, boardedAt: null};

@@ -1,0 +1,62 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {SeatBooking} from '@domain/documents/seats';
+import type {MinorUnits} from '@domain/money';
+import {getFirstName} from '@domain/text';
+import {RatingSheet} from '@/shared/components';
+import {Button, ConfirmDialog} from '@/shared/design-system';
+import {useAction} from '@/shared/firebase';
+import {useFormatters} from '@/shared/formatting';
+import {useServices} from '@/shared/services';
+
+export function CancelTicketButton(props: {booking: SeatBooking; fee: MinorUnits}): ReactElement {
+  const {booking, fee} = props;
+  const {t} = useTranslation('seats');
+  const {server} = useServices();
+  const {formatAmount} = useFormatters();
+  const [isOpen, setIsOpen] = useState(false);
+  const cancellation = useAction(() =>
+    server.call('cancelSeatBooking', {bookingId: booking.id, expectedFee: fee}),
+  );
+  const amounts = {fee: formatAmount(fee), refund: formatAmount(booking.fare.total - fee)};
+  const refundText = t(fee > 0 ? 'ticket.cancelWithFee' : 'ticket.cancelFree', amounts);
+  return (
+    <>
+      <Button
+        variant="secondaryDanger"
+        label={t('ticket.cancel')}
+        onPress={() => setIsOpen(true)}
+      />
+      <ConfirmDialog
+        isDestructive
+        isOpen={isOpen}
+        title={t('ticket.cancelTitle')}
+        body={booking.disputeId === null ? refundText : t('ticket.cancelDisputed')}
+        confirmLabel={t('ticket.confirmCancel')}
+        dismissLabel={t('ticket.keep')}
+        onConfirm={cancellation}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}
+
+export function RateDriverButton(props: {bookingId: string; driverName: string}): ReactElement {
+  const {bookingId, driverName} = props;
+  const {t} = useTranslation('seats');
+  const {server} = useServices();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button icon="star-outline" label={t('ticket.rate')} onPress={() => setIsOpen(true)} />
+      <RatingSheet
+        isOpen={isOpen}
+        title={t('ticket.rateTitle', {name: getFirstName(driverName)})}
+        name={driverName}
+        commentHint={t('ticket.rateHint')}
+        submitRating={rating => server.call('rateSeatBooking', {bookingId, ...rating})}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}
