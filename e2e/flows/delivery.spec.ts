@@ -54,7 +54,7 @@ test('a sender, a driver and a recipient without the app complete a delivery', a
     await driver.press('Accept');
     await recipient.expectText('KJA-482XY');
     await driver.press('I’ve arrived');
-    await driver.press('Collect parcel');
+    await driver.press(/^Collect parcel$/);
     await driver.enterText('Sender’s PIN', await readPickupPin(sender));
     await driver.press('Confirm pickup');
     await sender.expectText('On its way to Kemi');
