@@ -13,6 +13,9 @@ export const COUNTRY_SETTINGS: Record<
   GH: {currency: 'GHS', timeZone: 'Africa/Accra', dialCode: '+233'},
 };
 
+/** Works in both countries. */
+export const EMERGENCY_NUMBER = '112';
+
 export interface Tariff {
   baseFare: MinorUnits;
   perKmFare: MinorUnits;

@@ -9,6 +9,7 @@ import {PRESENCE_TIMEOUT_MS, REQUEST_TIMEOUT_MS, START_TIMEOUT_MS} from '@domain
 import {openConversation, removeConversationDriver} from '../chat/conversationLifecycle';
 import type {ServerDependencies} from '../core/dependencies';
 import type {Caller} from '../core/serverModule';
+import {assignDisputeDriver} from '../disputes/openDisputeCase';
 import {setImageViewers} from '../images/imageAccess';
 import {loadApprovedDriver, type ApprovedDriver} from '../users/guards';
 import {assertDriverMode} from './driverPresence';
@@ -115,6 +116,9 @@ export async function acceptTrip(
     }
     const acceptedTrip = assignDriver(context, trip, driver, presence);
     await changeRouteStops(transaction, userId, () => plan.stops);
+    if (trip.disputeId !== null) {
+      await assignDisputeDriver(transaction, trip.disputeId, userId);
+    }
     notifyRequester(context, acceptedTrip, 'accepted');
   });
 }

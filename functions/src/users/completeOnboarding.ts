@@ -1,5 +1,6 @@
 import {randomInt} from 'node:crypto';
 import type {CallableRequest, CallableResponse} from '@domain/callables';
+import {accountPaths} from '@domain/documents/accountDeletion';
 import {campusPaths} from '@domain/documents/campus';
 import {userPaths, type UserAccount} from '@domain/documents/user';
 import {OyenkoError} from '@domain/errors';
@@ -38,6 +39,9 @@ export async function createAccount(
   const existingUser = await transaction.get(userPaths.user(userId));
   if (existingUser) {
     return existingUser;
+  }
+  if (await transaction.get(accountPaths.deletion(userId))) {
+    throw new OyenkoError('sessionRevoked', `User ${userId} is being deleted.`);
   }
   const campus = await transaction.getRequired(campusPaths.campus(campusId));
   const idFields = buildIdFields(campus, role, idNumber, transaction.now);

@@ -6,6 +6,8 @@ import {CampusMap, type CampusMapProps} from './CampusMap';
 
 interface MapScreenProps {
   map: Omit<CampusMapProps, 'coveredTopHeight' | 'coveredBottomHeight'>;
+  /** Keeps more of the map on a small phone; the panel scrolls instead. */
+  isTracking?: boolean;
   /** Float over the top of the map. */
   controls: ReactNode;
   /** Stays at the bottom of the panel. It holds the primary action. */
@@ -13,7 +15,7 @@ interface MapScreenProps {
   children: ReactNode;
 }
 
-const MIN_VISIBLE_MAP_HEIGHT = 96;
+const MIN_MAP_HEIGHTS = {form: 96, tracking: 170};
 
 /** A row of floating controls that lets touches between them reach the map. */
 export function MapControls({children}: {children: ReactNode}): ReactElement {
@@ -21,11 +23,12 @@ export function MapControls({children}: {children: ReactNode}): ReactElement {
 }
 
 /** A map above a panel that is as tall as its content. */
-export function MapScreen({map, controls, footer, children}: MapScreenProps): ReactElement {
+export function MapScreen(props: MapScreenProps): ReactElement {
+  const {map, isTracking, controls, footer, children} = props;
   const {top} = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const [controlsHeight, setControlsHeight] = useState(top + 52);
-  const minHeight = controlsHeight + MIN_VISIBLE_MAP_HEIGHT;
+  const minHeight = controlsHeight + MIN_MAP_HEIGHTS[isTracking ? 'tracking' : 'form'];
   return (
     <View style={styles.screen}>
       <View style={[styles.mapArea, {minHeight}]}>

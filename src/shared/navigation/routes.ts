@@ -1,7 +1,7 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {BookingType} from '@domain/documents/booking';
 import type {LedgerReferenceType} from '@domain/documents/ledger';
-import type {TripKind, TripReference} from '@domain/documents/trip';
+import type {Delivery, TripKind, TripReference} from '@domain/documents/trip';
 import type {RideChoice} from '@domain/documents/user';
 import type {MinorUnits} from '@domain/money';
 
@@ -24,7 +24,10 @@ export interface AppRoutes {
   /** Leads to `BookRide` or `RequestDelivery`. */
   ChooseRoute: {kind: TripKind} & Partial<RouteSelection>;
   BookRide: RouteSelection & Partial<RideChoice>;
-  RequestDelivery: RouteSelection;
+  /** `parcel` prefills the form when a delivery is tried again. */
+  RequestDelivery: RouteSelection & {
+    parcel?: Pick<Delivery, 'recipientName' | 'description' | 'urgency' | 'itemImageId'>;
+  };
   /** The requester's view of a ride or delivery, live or ended. */
   Trip: TripReference;
   /** The receipt, for the requester or the driver. */

@@ -12,7 +12,8 @@ test('acceptance check 3: completion moves the ₦1,200 hold to the driver, and 
   const {rider, driver} = await backend.createRide('in_progress');
   await renderApp(driver);
 
-  await press(/Complete/);
+  await press('Complete ride');
+  await press('Confirm drop-off');
 
   await press('Wallet', 'tab');
   expect(await screen.findByText('+₦1,200')).toBeOnTheScreen();

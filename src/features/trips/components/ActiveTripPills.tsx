@@ -28,6 +28,7 @@ function TripPill({trip, isCompact}: {trip: Trip; isCompact: boolean}): ReactEle
   useExpiryRequest(trip);
   useStateHaptics(trip);
   const fullText = t('pill', {state: t(`stateLabel.${trip.state}`), landmark: trip.dropoff.name});
+  const shortText = trip.kind === 'delivery' ? trip.description : trip.dropoff.name;
   return (
     <Touchable
       aria-label={`${t(`title.${trip.kind}`)}: ${fullText}`}
@@ -39,7 +40,7 @@ function TripPill({trip, isCompact}: {trip: Trip; isCompact: boolean}): ReactEle
         color="onPrimary"
       />
       <AppText fill variant="label" color="onPrimary" numberOfLines={1}>
-        {isCompact ? trip.dropoff.name : fullText}
+        {isCompact ? shortText : fullText}
       </AppText>
       {unreadCount > 0 && <CountBadge count={unreadCount} />}
       {!isCompact && <Icon name="chevron-up" color="onPrimary" />}

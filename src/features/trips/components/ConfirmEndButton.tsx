@@ -18,7 +18,9 @@ export function ConfirmEndButton({trip}: {trip: Trip}): ReactElement {
   return (
     <>
       <Button
-        variant={subject === 'parcelReturn' ? 'primary' : 'text'}
+        isCompact={subject !== 'parcelReturn'}
+        variant={subject === 'parcelReturn' ? 'primary' : 'secondary'}
+        icon="check"
         label={t(`confirmEnd.${subject}.open`)}
         onPress={() => setIsOpen(true)}
       />

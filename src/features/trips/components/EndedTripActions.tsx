@@ -1,5 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useIsFocused} from '@react-navigation/native';
 import {toTripReference, type Trip} from '@domain/documents/trip';
 import {getFirstName} from '@domain/text';
 import {RatingSheet} from '@/shared/components';
@@ -20,6 +21,7 @@ export function EndedTripActions({
 }: EndedTripActionsProps): ReactElement {
   const {t} = useTranslation('trips');
   const {server} = useServices();
+  const isFocused = useIsFocused();
   const bookAgain = useRebooking(trip);
   const canRate = trip.state === 'completed' && !trip.isRatedByRequester;
   const [isRatingOpen, setIsRatingOpen] = useState(isRatingPrompted && canRate);
@@ -39,7 +41,7 @@ export function EndedTripActions({
         onPress={bookAgain}
       />
       <RatingSheet
-        isOpen={isRatingOpen}
+        isOpen={isRatingOpen && isFocused}
         title={t('rateTitle', {name})}
         name={trip.driver?.name ?? ''}
         commentHint={t('rateHint')}

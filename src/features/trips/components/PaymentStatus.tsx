@@ -22,7 +22,9 @@ function usePaymentLines(trip: Trip): PaymentLine[] {
 
   if (trip.paymentMethod === 'cash') {
     if (trip.isActive) {
-      return [{icon: 'cash', label: t(`payment.cashDue.${trip.kind}`), amount}];
+      const isPickedUp = trip.kind === 'delivery' && trip.startedAt !== null;
+      const label = t(isPickedUp ? 'payment.cashAtPickup' : `payment.cashDue.${trip.kind}`);
+      return [{icon: 'cash', label, amount}];
     }
     const label = t(trip.isCashReceived === false ? 'payment.cashUnpaid' : 'payment.cashPaid');
     return trip.state === 'completed'

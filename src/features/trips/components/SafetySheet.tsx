@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {EMERGENCY_NUMBER} from '@domain/documents/campus';
 import {findNearest, type LatLng} from '@domain/geography';
 import {useDependencies} from '@/di';
 import {useAccount, useLandmarks} from '@/shared/account';
@@ -16,8 +17,6 @@ import {
 import {useAction} from '@/shared/firebase';
 import {useDevicePosition} from '@/shared/map';
 import type {TripDialogProps} from './CancelTripDialog';
-
-const EMERGENCY_NUMBER = '112';
 
 type SafetySheetProps = TripDialogProps & {driverPosition: LatLng | null};
 

@@ -6,7 +6,7 @@ import {isParcelReturning} from '@domain/tripProgress';
 import {PinCard} from '@/shared/components';
 import {useTripPins} from '../hooks/useTrip';
 
-/** The PINs that the trip still needs. */
+/** One PIN at a time, so that a sender cannot tell the driver the recipient's PIN by mistake. */
 export function TripPinCards({trip}: {trip: Trip}): ReactElement {
   const {t} = useTranslation('trips');
   const pins = useTripPins(trip);
@@ -15,13 +15,16 @@ export function TripPinCards({trip}: {trip: Trip}): ReactElement {
       {pins?.start && trip.startedAt === null && (
         <PinCard title={t('pin.start')} hint={t(`pin.startHint.${trip.kind}`)} pin={pins.start} />
       )}
-      {pins?.handover && trip.kind === 'delivery' && !isParcelReturning(trip) && (
-        <PinCard
-          title={t('pin.handover')}
-          hint={t('pin.handoverHint', {recipient: getFirstName(trip.recipientName)})}
-          pin={pins.handover}
-        />
-      )}
+      {pins?.handover &&
+        trip.kind === 'delivery' &&
+        trip.startedAt !== null &&
+        !isParcelReturning(trip) && (
+          <PinCard
+            title={t('pin.handover')}
+            hint={t('pin.handoverHint', {recipient: getFirstName(trip.recipientName)})}
+            pin={pins.handover}
+          />
+        )}
     </>
   );
 }

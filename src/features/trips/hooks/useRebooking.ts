@@ -5,13 +5,14 @@ import {useAppNavigation} from '@/shared/navigation';
 export function useRebooking(trip: Trip): () => void {
   const navigation = useAppNavigation();
   const route = {pickupId: trip.pickup.id, dropoffId: trip.dropoff.id};
-  return () =>
-    trip.kind === 'ride'
-      ? navigation.replace('BookRide', {
-          ...route,
-          type: trip.type,
-          seats: trip.seats,
-          paymentMethod: trip.paymentMethod,
-        })
-      : navigation.replace('RequestDelivery', route);
+  if (trip.kind === 'ride') {
+    const {type, seats, paymentMethod} = trip;
+    return () => navigation.replace('BookRide', {...route, type, seats, paymentMethod});
+  }
+  const {recipientName, description, urgency} = trip;
+  // Attaching the photo again would take it away from this trip's driver.
+  const itemImageId = trip.driverId === null ? trip.itemImageId : null;
+  const parcel =
+    trip.state === 'completed' ? undefined : {recipientName, description, urgency, itemImageId};
+  return () => navigation.replace('RequestDelivery', {...route, parcel});
 }

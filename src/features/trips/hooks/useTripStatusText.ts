@@ -45,7 +45,11 @@ export function useTripStatusText(
 
   function describeProgress(): StatusText {
     if (isParcelReturning(trip)) {
-      return {title: t('status.returning'), detail: t('status.meetAt', atPickup)};
+      const detail =
+        remainingMs === null
+          ? t('status.meetAt', atPickup)
+          : t('status.meetAtIn', {...atPickup, count: toDisplayMinutes(remainingMs)});
+      return {title: t('status.returning'), detail};
     }
     if (trip.kind === 'delivery' && trip.dropoffArrivedAt !== null) {
       const time = formatMinutesAndSeconds(trip.dropoffArrivedAt + RECIPIENT_WAIT_MS - now);

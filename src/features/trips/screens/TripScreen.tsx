@@ -43,7 +43,11 @@ function TripView({trip}: {trip: Trip}): ReactElement {
   );
   return (
     <>
-      <MapScreen map={buildTripMap(trip, fix)} controls={controls} footer={footer}>
+      <MapScreen
+        isTracking={trip.isActive}
+        map={buildTripMap(trip, fix)}
+        controls={controls}
+        footer={footer}>
         {trip.isActive ? <ActiveTripPanel trip={trip} fix={fix} /> : <EndedTripPanel trip={trip} />}
       </MapScreen>
       <SafetySheet
