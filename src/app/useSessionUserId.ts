@@ -29,17 +29,13 @@ export function useSessionUserId(): string | null {
     [firebase, localStore, crashReporter],
   );
 
-  // Runs after the previous user's screens have unmounted, so no listener can refill the cache.
-  useEffect(
-    () => () => {
-      if (userId !== null && localStore.get(USER_ID_KEY) !== userId) {
-        localStore
-          .clearUserData()
-          .catch(error => crashReporter.recordError(error, 'clearUserData'));
-      }
-    },
-    [userId, localStore, crashReporter],
-  );
+  // This runs after the user's screens have unmounted, so no listener can refill the cache. It also
+  // runs on a signed-out launch, in case the process ended during the previous sign-out.
+  useEffect(() => {
+    if (userId === null) {
+      localStore.clearUserData().catch(error => crashReporter.recordError(error, 'clearUserData'));
+    }
+  }, [userId, localStore, crashReporter]);
 
   return userId;
 }
