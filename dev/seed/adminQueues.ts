@@ -1,8 +1,7 @@
 import {userPaths, type UserAccount} from '@domain/documents/user';
 import type {ServerDependencies} from '../../functions/src/core/dependencies';
 import {attachImage} from '../../functions/src/images/imageAccess';
-import {runTripTransaction} from '../../functions/src/trips/tripContext';
-import {openTripDispute} from '../../functions/src/trips/tripEndings';
+import {callAs} from '../server/callAs';
 import {seedAccount} from './accounts';
 import {seedImage} from './images';
 import {bookRide, driveTrip} from './trips';
@@ -51,7 +50,12 @@ export async function seedOpenDispute(
   const route = {pickupId: 'senate-building', dropoffId: 'main-gate'};
   const reference = await bookRide(dependencies, rider, route);
   await driveTrip(dependencies, driver, reference, 'completed');
-  await runTripTransaction(dependencies, reference, (context, trip) =>
-    openTripDispute(context, trip, 'report'),
-  );
+  await callAs(dependencies, rider, 'openDispute', {
+    refType: 'ride',
+    refId: reference.tripId,
+    reportId: dependencies.store.createId(),
+    reason: 'askedForMore',
+    text: 'The driver asked for ₦200 in cash on top of the fare, because of the rain.',
+    imageId: null,
+  });
 }

@@ -6,9 +6,12 @@ import {formatMoney, type Currency, type MinorUnits} from '@domain/money';
 import {AppText, Card, DetailRow, Row, SectionTitle, SegmentedChoice} from '@/shared/design-system';
 import {parseTariffValues, type TariffValues} from '../forms/formValues';
 
-const DISTANCES_KM = [0.5, 1.5, 3];
+export const TYPICAL_DISTANCE_KM = 1.5;
+const DISTANCES_KM = [0.5, TYPICAL_DISTANCE_KM, 3];
+const EXAMPLES = ['shared', 'sharedCash', 'sharedGuest', 'charter', 'delivery', 'urgent'] as const;
+type Example = (typeof EXAMPLES)[number];
 
-function calculateExamples(tariff: Tariff, distanceKm: number): Record<Example, MinorUnits> {
+export function calculateExamples(tariff: Tariff, distanceKm: number): Record<Example, MinorUnits> {
   const terms: PayerTerms = {tariff, paysGuestSurcharge: false, paymentMethod: 'wallet'};
   const seat = {distanceKm, type: 'shared', seats: 1} as const;
   return {
@@ -21,9 +24,6 @@ function calculateExamples(tariff: Tariff, distanceKm: number): Record<Example, 
   };
 }
 
-const EXAMPLES = ['shared', 'sharedCash', 'sharedGuest', 'charter', 'delivery', 'urgent'] as const;
-type Example = (typeof EXAMPLES)[number];
-
 interface ExampleFaresProps {
   values: TariffValues;
   currency: Currency;
@@ -33,7 +33,7 @@ interface ExampleFaresProps {
 
 export function ExampleFares({values, currency, currentTariff}: ExampleFaresProps): ReactElement {
   const {t} = useTranslation(['admin', 'common']);
-  const [distanceKm, setDistanceKm] = useState(1.5);
+  const [distanceKm, setDistanceKm] = useState(TYPICAL_DISTANCE_KM);
   const {result: tariff, errors} = parseTariffValues(values, currency);
   const newFares = calculateExamples(tariff, distanceKm);
   const currentFares = calculateExamples(currentTariff ?? tariff, distanceKm);

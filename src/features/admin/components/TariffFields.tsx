@@ -28,7 +28,7 @@ export function TariffFields({form, currency}: TariffFieldsProps): ReactElement 
         label={t(`fares.${field}`)}
         inputMode="decimal"
         maxLength={6}
-        trailing={<AppText variant="section">{unit}</AppText>}
+        trailing={<AppText color="muted">{unit}</AppText>}
         {...form.bindText(field)}
       />
     </Column>
@@ -40,7 +40,7 @@ export function TariffFields({form, currency}: TariffFieldsProps): ReactElement 
         {renderAmount('perKmFare')}
       </Row>
       <Row gap="md" align="flex-start">
-        {renderFactor('charterMultiplier', '×')}
+        {renderFactor('charterMultiplier', t('fares.times'))}
         {renderFactor('guestSurchargePct', '%')}
       </Row>
       <Row gap="md" align="flex-start">

@@ -2,7 +2,16 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {DayTotals} from '@domain/callables/admin';
 import type {Campus} from '@domain/documents/campus';
-import {AppText, Badge, BarChart, Card, Column, Row, SectionTitle} from '@/shared/design-system';
+import {
+  AppText,
+  Badge,
+  BarChart,
+  Card,
+  Column,
+  ListRow,
+  Row,
+  SectionTitle,
+} from '@/shared/design-system';
 import {useFormatters} from '@/shared/formatting';
 
 export function WeekChart({days, campus}: {days: DayTotals[]; campus: Campus}): ReactElement {
@@ -13,6 +22,13 @@ export function WeekChart({days, campus}: {days: DayTotals[]; campus: Campus}): 
   const weekFares = days.reduce((sum, day) => sum + day.rideFares + day.deliveryFares, 0);
   const describeDay = (day: DayTotals): string =>
     `${formatDay(day.dayStartAt)} · ${formatAmount(day.rideFares + day.deliveryFares)}`;
+  if (weekFares === 0) {
+    return (
+      <Card isList>
+        <ListRow icon="chart-bar" title={t('overview.week')} subtitle={t('overview.emptyWeek')} />
+      </Card>
+    );
+  }
   return (
     <Card gap="md">
       <SectionTitle

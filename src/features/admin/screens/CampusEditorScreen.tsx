@@ -26,6 +26,9 @@ function CampusEditor({campus, navigation}: CampusScreenProps<'AdminCampus'>): R
       title={t('titles.AdminCampus')}
       subtitle={campus.name}
       saveLabel={t('campus.save')}
+      footnote={
+        form.values.countryCode === campus.countryCode ? undefined : t('campus.currencyChanged')
+      }
       form={form}>
       <CampusFields
         form={form}

@@ -2,11 +2,12 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Landmark} from '@domain/documents/campus';
 import {queryLandmarks} from '@domain/queries/campuses';
-import {TEXT_LIMITS, toSearchKey} from '@domain/text';
-import {Badge, Button, ListRow, PagedList, Screen, TextField} from '@/shared/design-system';
+import {toSearchKey} from '@domain/text';
+import {Badge, Button, ListRow, PagedList, Screen} from '@/shared/design-system';
 import {useQuery} from '@/shared/firebase';
 import {CATEGORY_STYLES} from '@/shared/map';
 import type {ScreenProps} from '@/shared/navigation';
+import {ListSearchField} from '../components/ListSearchField';
 
 export function LandmarkListScreen(props: ScreenProps<'AdminLandmarks'>): ReactElement {
   const {navigation, route} = props;
@@ -27,17 +28,7 @@ export function LandmarkListScreen(props: ScreenProps<'AdminLandmarks'>): ReactE
   }
 
   const searchField = (
-    <TextField
-      isLabelHidden
-      label={t('landmarks.search')}
-      placeholder={t('landmarks.search')}
-      icon="magnify"
-      autoCorrect={false}
-      maxLength={TEXT_LIMITS.name}
-      returnKeyType="search"
-      value={text}
-      onChangeText={setText}
-    />
+    <ListSearchField label={t('landmarks.search')} value={text} onChangeText={setText} />
   );
   const addButton = (
     <Button

@@ -1,9 +1,9 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {UserAccount} from '@domain/documents/user';
-import {TEXT_LIMITS} from '@domain/text';
-import {Badge, ChipGroup, Column, PagedList, Screen, TextField} from '@/shared/design-system';
+import {Badge, ChipGroup, Column, PagedList, Screen} from '@/shared/design-system';
 import type {ScreenProps} from '@/shared/navigation';
+import {ListSearchField} from '../components/ListSearchField';
 import {StatusBadge} from '../components/StatusBadge';
 import {UserRow} from '../components/UserRow';
 import {useUserSearch, type UserFilter} from '../hooks/useUserSearch';
@@ -31,17 +31,7 @@ export function UserSearchScreen({route}: ScreenProps<'AdminUsers'>): ReactEleme
 
   const header = (
     <Column gap="sm">
-      <TextField
-        isLabelHidden
-        label={t('users.search')}
-        placeholder={t('users.search')}
-        icon="magnify"
-        autoCorrect={false}
-        maxLength={TEXT_LIMITS.name}
-        returnKeyType="search"
-        value={text}
-        onChangeText={setText}
-      />
+      <ListSearchField label={t('users.search')} value={text} onChangeText={setText} />
       {!isSearching && (
         <ChipGroup
           label={t('users.filter')}

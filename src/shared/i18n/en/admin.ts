@@ -2,7 +2,7 @@ import type {AdminErrorCode} from '@domain/callables/admin';
 
 export const adminStrings = {
   titles: {
-    AdminHome: 'Admin',
+    AdminHome: 'Administration',
     AdminVerification: 'Verification',
     AdminUsers: 'People',
     AdminUser: 'Person',
@@ -44,6 +44,7 @@ export const adminStrings = {
     driversOnline: 'Drivers online',
     escrow: 'In escrow',
     week: 'Last 7 days',
+    emptyWeek: 'No completed trips yet. Daily fares will appear here.',
     rides_one: '{{count}} ride',
     rides_other: '{{count}} rides',
     deliveries_one: '{{count}} delivery',
@@ -225,6 +226,7 @@ export const adminStrings = {
     testAccepted: 'Accepted as {{idNumber}}',
     testRefused: 'Not accepted',
     save: 'Save settings',
+    currencyChanged: 'Fares aren’t converted to the new currency. Check them in Fares.',
     create: 'Create campus',
     createFootnote: 'You become its admin. Next, add its landmarks.',
   },
@@ -237,6 +239,8 @@ export const adminStrings = {
     cancellationFee: 'Cancellation fee',
     cashRoundingUnit: 'Cash rounding',
     cashRoundingHint: 'The smallest note or coin in use. Cash fares round to it.',
+    times: 'times',
+    summary: '{{distance}} km: Shared {{shared}} · Charter {{charter}}',
     examples: 'Example fares',
     examplesUnavailable: 'Examples appear when every value above is valid.',
     distance: 'Distance',
@@ -250,7 +254,7 @@ export const adminStrings = {
       urgent: 'Urgent delivery',
     },
     save: 'Save fares',
-    footnote: 'Trips that are already booked keep their fare.',
+    newBookingsOnly: 'Changes apply to new bookings only.',
   },
   landmarks: {
     search: 'Search landmarks',
