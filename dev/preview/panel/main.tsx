@@ -45,11 +45,8 @@ function Preview(): ReactElement {
         <label>
           <input
             type="checkbox"
-            checked={state.isDriverSimulated}
-            onChange={({target: {checked}}) => {
-              setState({...state, isDriverSimulated: checked});
-              void postControl('simulated-driver', {isEnabled: checked});
-            }}
+            defaultChecked={state.isDriverSimulated}
+            onChange={event => postControl('simulated-driver', {isEnabled: event.target.checked})}
           />
           Simulated driver on each campus
         </label>
