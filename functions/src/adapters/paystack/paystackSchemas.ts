@@ -51,7 +51,8 @@ export const transferSchema = paymentSchema
   .transform(({status, fee_charged, ...payment}): GatewayTransfer => ({
     ...payment,
     status: TRANSFER_STATUSES.get(status) ?? 'pending',
-    fee: fee_charged ?? null,
+    // A webhook can report 0 for a transfer that was charged a fee.
+    fee: fee_charged || null,
   }));
 
 export const checkoutSchema = z.object({authorization_url: z.url()});
