@@ -1,8 +1,12 @@
 import {getBookingKey, type BookingReference} from '@domain/documents/booking';
 import {chatPaths} from '@domain/documents/chat';
+import {imagePaths} from '@domain/documents/image';
 import type {DriverSummary} from '@domain/documents/user';
+import {queryMessagesFrom} from '@domain/queries/chat';
 import {DAY_MS} from '@domain/time';
 import type {StoreTransaction} from '../core/StoreTransaction';
+import {setImageViewers} from '../images/imageAccess';
+import {clearUnreadCount, deleteMessageNotification} from './unreadMessages';
 
 export interface NewConversation extends BookingReference {
   campusId: string;
@@ -46,13 +50,36 @@ export function scheduleConversationClose(
 }
 
 /** Call when the driver gives the booking up: only the customer can still read it. */
-export function removeConversationDriver(
+export async function removeConversationDriver(
   transaction: StoreTransaction,
   conversationId: string,
   customerId: string,
-): void {
-  transaction.update(chatPaths.conversation(conversationId), {
-    memberIds: [customerId],
-    readOnlyAt: transaction.now,
-  });
+): Promise<void> {
+  const path = chatPaths.conversation(conversationId);
+  const {driverId} = await transaction.getRequired(path);
+  transaction.update(path, {memberIds: [customerId], readOnlyAt: transaction.now});
+  await revokeImageAccess(transaction, conversationId, customerId, driverId);
+  // The booking's badge belongs to its next conversation. The customer keeps their notification.
+  await clearUnreadCount(transaction, customerId, conversationId);
+  await clearUnreadCount(transaction, driverId, conversationId);
+  deleteMessageNotification(transaction, driverId, conversationId);
+}
+
+async function revokeImageAccess(
+  transaction: StoreTransaction,
+  conversationId: string,
+  senderId: string,
+  viewerId: string,
+): Promise<void> {
+  const messages = await transaction.query(queryMessagesFrom(conversationId, senderId, 'image'));
+  for (const message of messages.filter(candidate => candidate.kind === 'image')) {
+    const image = await transaction.get(imagePaths.image(message.imageId));
+    if (image !== null) {
+      setImageViewers(
+        transaction,
+        image.id,
+        image.viewerIds.filter(id => id !== viewerId),
+      );
+    }
+  }
 }

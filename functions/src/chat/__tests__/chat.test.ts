@@ -207,6 +207,24 @@ describe('a driver who gives the trip up', () => {
     expect(await getConversation()).toMatchObject({memberIds: [rider.id], readOnlyAt: backend.now});
   });
 
+  test('can no longer read the rider’s photos', async () => {
+    const imageId = await seedImage(backend.dependencies, rider, 'parcel');
+    await backend.call(rider, 'attachChatImage', {conversationId, imageId});
+    await sendMessage(rider, {kind: 'image', imageId});
+
+    await withdraw();
+
+    expect(await backend.store.get(imagePaths.image(imageId))).toMatchObject({viewerIds: []});
+  });
+
+  test('leaves no unread badge on the trip', async () => {
+    await sendMessage(driver, 'Sorry, flat tyre');
+
+    await withdraw();
+
+    expect(await getUnreadCounts(rider)).toEqual([]);
+  });
+
   test('is followed by a driver who gets an empty conversation', async () => {
     await sendMessage(rider, 'By the shops');
     await withdraw();

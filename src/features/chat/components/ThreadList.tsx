@@ -68,12 +68,12 @@ function EmptyThread({thread}: {thread: Thread}): ReactElement {
 function ThreadStart({thread}: {thread: Thread}): ReactElement | null {
   const {t} = useTranslation(['chat', 'common']);
   const isOnline = useIsOnline();
-  const {data, error, hasMore, retry} = thread.messages;
+  const {data, error, retry} = thread.messages;
   if (error) {
     const action = {label: t('common:retry'), onPress: retry};
     return <InlineNotice tone="red" text={t('loadFailed')} action={action} />;
   }
-  if (hasMore || data === undefined) {
+  if (thread.hasEarlierMessages || data === undefined) {
     return isOnline ? <BubblesSkeleton /> : null;
   }
   return <ThreadIntroduction thread={thread} />;

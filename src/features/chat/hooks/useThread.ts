@@ -19,6 +19,7 @@ export interface Thread {
   isAccessDenied: boolean;
   isReadOnly: boolean;
   messages: PagedResource<Message>;
+  hasEarlierMessages: boolean;
   /** The stored and the outgoing messages, newest first. */
   items: ThreadItem[];
   /** The other party's loaded messages that have no read receipt, newest first. */
@@ -30,7 +31,8 @@ export function useThread(conversationId: string): Thread {
   const outbox = useOutbox();
   const allEntries = useObservable(outbox);
   const document = useDocument(chatPaths.conversation(conversationId), {isCached: true});
-  const messages = useQuery(queryMessages(conversationId), {isCached: true});
+  const spec = queryMessages(conversationId);
+  const messages = useQuery(spec, {isCached: true});
   const conversation = document.data ?? null;
   const storedMessages = useMemo(() => messages.data ?? [], [messages.data]);
   const entries = useMemo(
@@ -45,7 +47,10 @@ export function useThread(conversationId: string): Thread {
     }
   }, [outbox, entries, messages.isStale]);
 
-  const startedAt = messages.hasMore ? undefined : conversation?.createdAt;
+  // `hasMore` describes a connected listener; a full cached page also implies earlier messages.
+  const isCachedPageFull = messages.isStale && storedMessages.length === spec.limit;
+  const hasEarlierMessages = messages.hasMore || isCachedPageFull;
+  const startedAt = hasEarlierMessages ? undefined : conversation?.createdAt;
   const items = useMemo(
     () =>
       groupMessages(mergeWithOutbox(storedMessages, entries, user.id), campus.timeZone, startedAt),
@@ -69,6 +74,7 @@ export function useThread(conversationId: string): Thread {
     isAccessDenied: hasErrorCode(document.error, 'permissionDenied'),
     isReadOnly: useHasPassed(conversation?.readOnlyAt ?? null),
     messages,
+    hasEarlierMessages,
     items,
     unreadMessages: storedMessages.filter(
       ({senderId, readAt}) => senderId !== user.id && readAt === null,
