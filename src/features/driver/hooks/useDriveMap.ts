@@ -1,6 +1,7 @@
 import type {LandmarkSummary} from '@domain/documents/campus';
 import type {RouteStop, TripRequest} from '@domain/documents/trip';
-import type {LatLng} from '@domain/geography';
+import {getGreatCircleKm, type LatLng} from '@domain/geography';
+import {ARRIVAL_RADIUS_METERS} from '@domain/tripRules';
 import {useAccount, useLandmarks} from '@/shared/account';
 import {VEHICLE_ICONS} from '@/shared/components';
 import {useDevicePosition, type CampusMapProps, type MapPin} from '@/shared/map';
@@ -37,7 +38,10 @@ export function useDriveMap(
     const pins = [selectedStop, ...stops]
       .map(stop => createStopPin(stop.action, stop.landmark))
       .filter((pin, index, allPins) => allPins.findIndex(({id}) => id === pin.id) === index);
-    const route = vehicleFocus[0] && {from: vehicleFocus[0], to: selectedStop.landmark};
+    const [from] = vehicleFocus;
+    const to = selectedStop.landmark;
+    const route =
+      from && getGreatCircleKm(from, to) * 1000 > ARRIVAL_RADIUS_METERS ? {from, to} : undefined;
     // The camera shows the selected stop and the next one; a whole pooled route would be too small.
     return {pins: [...pins, ...vehiclePins], focus: [...pins.slice(0, 2), ...vehicleFocus], route};
   }
