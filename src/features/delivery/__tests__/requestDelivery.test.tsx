@@ -58,6 +58,23 @@ test('books an urgent delivery with a photo and opens its tracking screen', asyn
   });
 });
 
+test('tries an expired delivery again without retyping it', async () => {
+  const {sender, trip} = await backend.createDelivery('requested', {urgency: 'urgent'});
+  await renderApp(sender);
+  await press(/^Your delivery/);
+  await backend.store.update(tripPaths.trip(trip), {deadlineAt: Date.now()});
+
+  await press('Try again');
+  await press('Continue');
+  await press('Request delivery · ₦800');
+
+  await screen.findByText('Finding your driver');
+  expect(await getBookedDelivery(sender)).toMatchObject({
+    recipientName: 'Kemi Lawal',
+    description: 'Lab report, blue folder',
+  });
+});
+
 test('shows an error beside each empty field', async () => {
   await openForm();
 

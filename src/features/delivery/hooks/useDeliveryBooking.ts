@@ -8,8 +8,18 @@ import {useBookedTripOpener, usePaymentChoice, type RouteDetails} from '@/featur
 import {useImageUpload, type ImageUpload} from '@/features/images';
 import {useAccount} from '@/shared/account';
 import {useAction, useRequestId, type Action} from '@/shared/firebase';
+import type {RouteParams} from '@/shared/navigation';
 import {useServices} from '@/shared/services';
 import {useParcelText, type ParcelText} from './useParcelText';
+
+export type ParcelDraft = NonNullable<RouteParams['RequestDelivery']['parcel']>;
+
+const EMPTY_PARCEL: ParcelDraft = {
+  recipientName: '',
+  description: '',
+  urgency: 'standard',
+  itemImageId: null,
+};
 
 export interface DeliveryBooking {
   recipient: ParcelText;
@@ -27,16 +37,23 @@ export interface DeliveryBooking {
   booking: Action<[]>;
 }
 
-export function useDeliveryBooking({pickup, dropoff, distanceKm}: RouteDetails): DeliveryBooking {
+export function useDeliveryBooking(
+  {pickup, dropoff, distanceKm}: RouteDetails,
+  initialParcel: ParcelDraft = EMPTY_PARCEL,
+): DeliveryBooking {
   const {t} = useTranslation(['delivery', 'errors']);
   const {server} = useServices();
   const openBookedTrip = useBookedTripOpener();
   const activeDeliveries = useAccount().user.activeTrips.filter(({kind}) => kind === 'delivery');
   const [tripId] = useRequestId();
-  const recipient = useParcelText('recipient', TEXT_LIMITS.name);
-  const description = useParcelText('description', TEXT_LIMITS.itemDescription);
-  const photo = useImageUpload();
-  const [urgency, setUrgency] = useState<Urgency>('standard');
+  const recipient = useParcelText('recipient', TEXT_LIMITS.name, initialParcel.recipientName);
+  const description = useParcelText(
+    'description',
+    TEXT_LIMITS.itemDescription,
+    initialParcel.description,
+  );
+  const photo = useImageUpload(initialParcel.itemImageId);
+  const [urgency, setUrgency] = useState(initialParcel.urgency);
   const payment = usePaymentChoice();
   const fares = {
     standard: calculateDeliveryFare({distanceKm, urgency: 'standard'}, payment.terms),
@@ -93,7 +110,7 @@ export function useDeliveryBooking({pickup, dropoff, distanceKm}: RouteDetails):
     payment,
     fares,
     validateParcel,
-    hasUnsavedInput: recipient.text !== '' || description.text !== '' || photo.status !== 'empty',
+    hasUnsavedInput: recipient.isChanged || description.isChanged || photo.pickedImage !== null,
     isAtDeliveryLimit,
     disabledReason: getDisabledReason(),
     booking,

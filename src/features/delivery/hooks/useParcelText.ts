@@ -6,6 +6,7 @@ import {normalizeLine} from '@domain/text';
 export interface ParcelText {
   /** The text as the server stores it. */
   text: string;
+  isChanged: boolean;
   /** Shows the field's error, if it has one, and returns whether it is valid. */
   validate(): boolean;
   fieldProps: {
@@ -20,10 +21,14 @@ export interface ParcelText {
 }
 
 /** A required line of at most `limit` characters. Longer text is flagged, never cut off. */
-export function useParcelText(name: 'recipient' | 'description', limit: number): ParcelText {
+export function useParcelText(
+  name: 'recipient' | 'description',
+  limit: number,
+  initialText: string,
+): ParcelText {
   const {t} = useTranslation('delivery');
   const ref = useRef<TextInput>(null);
-  const [value, setValue] = useState('');
+  const [value, setValue] = useState(initialText);
   const [isValidated, setIsValidated] = useState(false);
   const text = normalizeLine(value);
 
@@ -41,6 +46,7 @@ export function useParcelText(name: 'recipient' | 'description', limit: number):
 
   return {
     text,
+    isChanged: text !== initialText,
     validate,
     fieldProps: {
       ref,

@@ -16,17 +16,19 @@ import type {RouteSelection, ScreenProps} from '@/shared/navigation';
 import {ConfirmDeliverySheet} from '../components/ConfirmDeliverySheet';
 import {DeliveryRoute} from '../components/DeliveryRoute';
 import {ProhibitedItems} from '../components/ProhibitedItems';
-import {useDeliveryBooking} from '../hooks/useDeliveryBooking';
+import {useDeliveryBooking, type ParcelDraft} from '../hooks/useDeliveryBooking';
 
 interface DeliveryFormProps {
   route: RouteDetails;
+  /** The parcel of an earlier delivery that the sender is trying again. */
+  initialParcel: ParcelDraft | undefined;
   onRouteChange: (selection: RouteSelection) => void;
 }
 
-function DeliveryForm({route, onRouteChange}: DeliveryFormProps): ReactElement {
+function DeliveryForm({route, initialParcel, onRouteChange}: DeliveryFormProps): ReactElement {
   const {t} = useTranslation(['delivery', 'common', 'errors']);
   const {formatAmount, formatDistance} = useFormatters();
-  const delivery = useDeliveryBooking(route);
+  const delivery = useDeliveryBooking(route, initialParcel);
   const {recipient, description} = delivery;
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -81,7 +83,11 @@ export function RequestDeliveryScreen({
 }: ScreenProps<'RequestDelivery'>): ReactElement {
   const route = useRouteDetails(params);
   return route.data ? (
-    <DeliveryForm route={route.data} onRouteChange={navigation.setParams} />
+    <DeliveryForm
+      route={route.data}
+      initialParcel={params.parcel}
+      onRouteChange={navigation.setParams}
+    />
   ) : (
     <RouteUnavailable kind="delivery" route={route} />
   );
