@@ -9,7 +9,6 @@ import {
 import {isAwaitingDeparture} from '@domain/seatRules';
 import type {ServerDependencies} from '../core/dependencies';
 import {processMatches} from '../core/processMatches';
-import type {StoreTransaction} from '../core/StoreTransaction';
 import {cancelDeparture} from './departureEndings';
 import {runDepartureTransaction} from './seatContext';
 import {replaceShuttleDriver} from './shuttleDrivers';
@@ -36,19 +35,6 @@ export function withdrawDriverFromDepartures(
       }
     }),
   );
-}
-
-/** Whether the user has an open booking, a departure to drive, or a no-show's fare still to come. */
-export async function hasOpenSeatCommitments(
-  transaction: StoreTransaction,
-  userId: string,
-): Promise<boolean> {
-  const results = await Promise.all([
-    transaction.query(queryPassengerBookings(userId, true)),
-    transaction.query(queryDriverBookings(userId, true)),
-    transaction.query(queryActiveDepartures(userId)),
-  ]);
-  return results.some(documents => documents.length > 0);
 }
 
 function eraseDriver(driver: DriverSummary | null): DriverSummary | null {

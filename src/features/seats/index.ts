@@ -13,6 +13,8 @@ import {EventScreen} from './screens/EventScreen';
 import {IntercityListScreen} from './screens/IntercityListScreen';
 import {TicketScreen} from './screens/TicketScreen';
 
+export {OfflineTickets} from './components/OfflineTickets';
+
 export const seatScreens: FeatureScreens = {
   IntercityList: IntercityListScreen,
   BookOffer: BookOfferScreen,

@@ -11,11 +11,7 @@ import {
   getSeatBooking,
 } from '../../../../dev/testing/seatFixtures';
 import {openSeatDispute} from '../bookingEndings';
-import {
-  eraseSeatIdentity,
-  hasOpenSeatCommitments,
-  withdrawDriverFromDepartures,
-} from '../seatAccounts';
+import {eraseSeatIdentity, withdrawDriverFromDepartures} from '../seatAccounts';
 
 setUpBackend();
 
@@ -45,8 +41,8 @@ async function arrangeNoShow() {
   return {driver, ...noShow};
 }
 
-function hasCommitments(user: UserAccount) {
-  return backend.store.runTransaction(transaction => hasOpenSeatCommitments(transaction, user.id));
+async function isDeletionBlockedBySeats(user: UserAccount) {
+  return (await backend.call(user, 'getDeletionBlockers', {})).blockers.includes('seat');
 }
 
 async function enterWrongPin(driver: UserAccount, bookingId: string) {
@@ -160,10 +156,10 @@ describe('a no-show', () => {
     expect(await backend.getBalances(passenger)).toEqual({available: 300_000, held: 200_000});
   });
 
-  test('is an open commitment of the driver until it is released', async () => {
+  test('blocks the deletion of the driver’s account', async () => {
     const {driver} = await arrangeNoShow();
 
-    expect(await hasCommitments(driver)).toBe(true);
+    expect(await isDeletionBlockedBySeats(driver)).toBe(true);
   });
 });
 
@@ -218,17 +214,17 @@ describe('accounts', () => {
     expect(await backend.getBalances(driver)).toEqual({available: 200_000, held: 0});
   });
 
-  test('a held booking is an open commitment of the passenger', async () => {
+  test('a held booking blocks the deletion of the passenger’s account', async () => {
     const {passenger} = await arrangeBookedOffer();
 
-    expect(await hasCommitments(passenger)).toBe(true);
+    expect(await isDeletionBlockedBySeats(passenger)).toBe(true);
   });
 
-  test('a completed journey leaves no commitment', async () => {
+  test('a completed journey blocks no account deletion', async () => {
     const {driver, passenger} = await driveBookedOffer('completed');
 
-    expect(await hasCommitments(passenger)).toBe(false);
-    expect(await hasCommitments(driver)).toBe(false);
+    expect(await isDeletionBlockedBySeats(passenger)).toBe(false);
+    expect(await isDeletionBlockedBySeats(driver)).toBe(false);
   });
 
   test('erasing both parties leaves no name or plate', async () => {

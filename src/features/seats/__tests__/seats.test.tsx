@@ -31,14 +31,12 @@ async function openEvent(user) {
   await press(/Multipurpose Hall/);
 }
 
-/** Runs `task` after the app has sent `bookSeats` and before the server receives it. */
-function runBeforeBookingArrives(task) {
-  const sendRequest = global.fetch;
-  jest.spyOn(global, 'fetch').mockImplementation(async (url, options) => {
-    if (String(url).endsWith('/bookSeats')) {
-      await task();
-    }
-    return sendRequest(url, options);
+/** Hands the app's `bookSeats` request to `handleRequest`, which decides when to send it. */
+function interceptBooking(handleRequest) {
+  const realFetch = global.fetch;
+  jest.spyOn(global, 'fetch').mockImplementation((url, options) => {
+    const sendRequest = () => realFetch(url, options);
+    return String(url).endsWith('/bookSeats') ? handleRequest(sendRequest) : sendRequest();
   });
 }
 
@@ -67,13 +65,29 @@ test('acceptance check 9: the loser of the race for the last seat sees "No seats
   const {departureId} = await arrangeOffer(backend, {seats: 1});
   const [loser, winner] = await Promise.all([backend.createRider(), backend.createRider()]);
   await openOffer(loser);
-  runBeforeBookingArrives(() => arrangeSeatBooking(backend, departureId, {passenger: winner}));
+  interceptBooking(async sendRequest => {
+    await arrangeSeatBooking(backend, departureId, {passenger: winner});
+    return sendRequest();
+  });
 
   await press('Book 1 seat · ₦2,000');
 
   expect(await screen.findByText('No seats left. You have not been charged.')).toBeOnTheScreen();
   expect(await backend.getBalances(loser)).toEqual({available: 500_000, held: 0});
   expect(await backend.getBalances(winner)).toEqual({available: 300_000, held: 200_000});
+});
+
+test('a booking whose reply is lost still opens its ticket', async () => {
+  await arrangeOffer(backend);
+  await openOffer(await backend.createRider());
+  interceptBooking(async sendRequest => {
+    await sendRequest();
+    throw new TypeError('Network request failed');
+  });
+
+  await press('Book 1 seat · ₦2,000');
+
+  expect(await screen.findByText('You’re booked')).toBeOnTheScreen();
 });
 
 test('too small a balance offers Top up instead of booking', async () => {

@@ -5,16 +5,18 @@ import {getFreeCancellationEnd} from '@domain/seatRules';
 import type {EpochMs} from '@domain/time';
 import {InlineNotice} from '@/shared/design-system';
 import {useFormatters} from '@/shared/formatting';
+import {useDeadlineText} from '../hooks/useDeadlineText';
 
 export function CancellationTerms(props: {departure: Departure; now: EpochMs}): ReactElement {
   const {departure, now} = props;
   const {t} = useTranslation('seats');
-  const {formatAmount, formatDayAndTime} = useFormatters();
+  const formatters = useFormatters();
+  const formatDeadline = useDeadlineText(formatters);
   const freeUntil = getFreeCancellationEnd(departure);
   const isFree = now < freeUntil;
   const values = {
-    time: formatDayAndTime(freeUntil),
-    fee: formatAmount(departure.tariff.cancellationFee),
+    time: formatDeadline(freeUntil),
+    fee: formatters.formatAmount(departure.tariff.cancellationFee),
   };
   const terms =
     departure.kind === 'shuttle'

@@ -7,6 +7,7 @@ import {Button, ConfirmDialog, SubmitButton} from '@/shared/design-system';
 import {useAction} from '@/shared/firebase';
 import {useFormatters} from '@/shared/formatting';
 import {useNow, useServices} from '@/shared/services';
+import {useDeadlineText} from '../hooks/useDeadlineText';
 
 interface DepartureActionProps {
   departure: Departure;
@@ -16,7 +17,7 @@ interface DepartureActionProps {
 export function DepartButton({departure, heldBookings}: DepartureActionProps): ReactElement {
   const {t} = useTranslation('seats');
   const {server} = useServices();
-  const {formatDayAndTime} = useFormatters();
+  const formatDeadline = useDeadlineText(useFormatters());
   const now = useNow(5 * SECOND_MS);
   const [isOpen, setIsOpen] = useState(false);
   const start = useAction(() => server.call('startDeparture', {departureId: departure.id}));
@@ -27,7 +28,7 @@ export function DepartButton({departure, heldBookings}: DepartureActionProps): R
       return t('driver.awaitingConfirmation');
     }
     return count > 0 && now < departure.departAt
-      ? t('driver.waitForPassengers', {time: formatDayAndTime(departure.departAt)})
+      ? t('driver.waitForPassengers', {time: formatDeadline(departure.departAt)})
       : undefined;
   }
 

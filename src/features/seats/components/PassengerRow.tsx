@@ -23,10 +23,10 @@ function getPassengerState({state, boardedAt}: SeatBooking): keyof typeof STATE_
 
 export function PassengerRow(props: {booking: SeatBooking; canBoard: boolean}): ReactElement {
   const {booking, canBoard} = props;
-  const {passenger, conversationId, releaseAt} = booking;
+  const {passenger, conversationId} = booking;
   const {t} = useTranslation(['seats', 'common']);
   const navigation = useAppNavigation();
-  const {formatAmount, formatDayAndTime} = useFormatters();
+  const {formatAmount} = useFormatters();
   const unreadCount = useUnreadCount(toSeatReference(booking));
   const [isBoarding, setIsBoarding] = useState(false);
   const state = getPassengerState(booking);
@@ -61,11 +61,7 @@ export function PassengerRow(props: {booking: SeatBooking; canBoard: boolean}): 
       <ListRow
         leading={<Avatar name={passenger.name} size={40} />}
         title={passenger.name}
-        subtitle={
-          releaseAt === null || booking.disputeId !== null
-            ? fareText
-            : `${fareText}\n${t('driver.noShowPaidAt', {time: formatDayAndTime(releaseAt)})}`
-        }
+        subtitle={fareText}
         trailing={actions}
       />
       <BoardingSheet booking={booking} isOpen={isBoarding} onClose={() => setIsBoarding(false)} />

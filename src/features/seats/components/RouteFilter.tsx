@@ -8,6 +8,7 @@ import {
   Card,
   Column,
   Divider,
+  Icon,
   IconButton,
   Row,
   sizes,
@@ -32,6 +33,7 @@ function EndButton({endpoint, label, campusName, onPress}: EndButtonProps): Reac
       <AppText fill variant="rowTitle" color={campusName ? 'heading' : 'muted'} numberOfLines={2}>
         {text}
       </AppText>
+      <Icon name="chevron-down" color="muted" />
     </Touchable>
   );
 }

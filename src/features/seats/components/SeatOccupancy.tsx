@@ -11,7 +11,7 @@ export function SeatOccupancy({departure}: {departure: Departure}): ReactElement
   return (
     <Column gap="sm">
       <DetailRow
-        label={t('seatsBooked', {booked, total: departure.seatsTotal})}
+        label={t('seatsBooked', {booked, count: departure.seatsTotal})}
         value={`${formatMoney(departure.pricePerSeat, departure.currency)} ${t('perSeat')}`}
       />
       <ProgressBar

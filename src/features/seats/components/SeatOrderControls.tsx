@@ -23,7 +23,7 @@ export function SeatCountStepper({order}: {order: SeatOrderForm}): ReactElement 
 
 /** The booking button, or Top up when the wallet cannot cover the fare. */
 export function SeatOrderFooter({order}: {order: SeatOrderForm}): ReactElement {
-  const {seats, fare, isAvailable, disabledReason, booking} = order;
+  const {departure, seats, fare, isAvailable, disabledReason, booking} = order;
   const {t} = useTranslation('seats');
   const navigation = useAppNavigation();
   const {formatAmount} = useFormatters();
@@ -52,7 +52,7 @@ export function SeatOrderFooter({order}: {order: SeatOrderForm}): ReactElement {
           ? t('order.book', {count: seats, amount: formatAmount(fare.total)})
           : t('order.bookUnavailable')
       }
-      footnote={t('order.footnote')}
+      footnote={t(departure.state === 'confirmed' ? 'order.finalFootnote' : 'order.footnote')}
       disabledReason={disabledReason}
       error={booking.error}
       isPending={booking.isPending}

@@ -28,7 +28,7 @@ export function UpcomingTickets({kind}: {kind: Departure['kind']}): ReactElement
   );
 }
 
-/** Prevents a second booking by mistake, and reveals one whose reply was lost. */
+/** Prevents a second booking by mistake. */
 export function ExistingTicketNotice({departureId}: {departureId: string}): ReactElement | null {
   const {t} = useTranslation('seats');
   const navigation = useAppNavigation();

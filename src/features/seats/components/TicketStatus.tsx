@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {Departure, SeatBooking} from '@domain/documents/seats';
 import {AppText, Column, IconTile, Row, type IconName, type Tone} from '@/shared/design-system';
 import {useFormatters} from '@/shared/formatting';
+import {useDeadlineText} from '../hooks/useDeadlineText';
 import {useMinimumText} from '../hooks/useMinimumText';
 
 const STATUS_LOOKS = {
@@ -27,6 +28,7 @@ interface TicketStatusProps {
 export function TicketStatus({booking, departure}: TicketStatusProps): ReactElement {
   const {t} = useTranslation('seats');
   const formatters = useFormatters();
+  const formatDeadline = useDeadlineText(formatters);
   const describeMinimum = useMinimumText(formatters);
   const {state, endReason, releaseAt} = booking;
 
@@ -56,7 +58,7 @@ export function TicketStatus({booking, departure}: TicketStatusProps): ReactElem
     }
     return releaseAt === null || booking.disputeId !== null
       ? ['noShow', t('ticket.noShowBody')]
-      : ['noShow', t('ticket.noShowPending', {time: formatters.formatDayAndTime(releaseAt)})];
+      : ['noShow', t('ticket.noShowPending', {time: formatDeadline(releaseAt)})];
   }
 
   const [status, body] = state === 'held' ? describeHeldBooking() : describeEndedBooking();

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Departure} from '@domain/documents/seats';
 import {isGuestSurchargeDue, type Fare} from '@domain/fares';
@@ -9,6 +9,7 @@ import {useAccount} from '@/shared/account';
 import {useAction, useRequestId, type Action} from '@/shared/firebase';
 import {useAppNavigation} from '@/shared/navigation';
 import {useServices} from '@/shared/services';
+import {useHeldBookings} from './useHeldBookings';
 import type {ReferralInput} from './useReferralCode';
 
 export interface SeatOrderForm {
@@ -47,6 +48,14 @@ export function useSeatOrder(
     system.playHaptic('success');
     navigation.replace('Ticket', {bookingId});
   });
+
+  // The call failed on this side, yet the booking exists: only the reply was lost.
+  const isReplyLost = useHeldBookings().some(({id}) => id === bookingId) && booking.error !== null;
+  useEffect(() => {
+    if (isReplyLost) {
+      navigation.replace('Ticket', {bookingId});
+    }
+  }, [isReplyLost, navigation, bookingId]);
 
   function getUnavailableReason(): string | undefined {
     if (user.isSuspended) {

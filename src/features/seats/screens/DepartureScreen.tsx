@@ -1,19 +1,16 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {seatPaths, type Departure, type SeatBooking} from '@domain/documents/seats';
+import {seatPaths, type Departure} from '@domain/documents/seats';
 import {queryPassengerList} from '@domain/queries/seats';
 import {isAwaitingDeparture, sumSeatFares} from '@domain/seatRules';
 import {useAccount} from '@/shared/account';
 import {
-  AppText,
-  Card,
   DetailRow,
   EmptyState,
   InlineNotice,
   ResourceView,
   RowsSkeleton,
   Screen,
-  SectionTitle,
 } from '@/shared/design-system';
 import {useDocument, useQuery} from '@/shared/firebase';
 import {useFormatters} from '@/shared/formatting';
@@ -21,41 +18,11 @@ import type {ScreenProps} from '@/shared/navigation';
 import {CancelOfferButton, CompleteButton, DepartButton} from '../components/DepartureActions';
 import {DepartureStateBadge} from '../components/DepartureBadges';
 import {DepartureCard} from '../components/DepartureCard';
-import {PassengerRow} from '../components/PassengerRow';
+import {PassengerList} from '../components/PassengerList';
 import {PendingScreen} from '../components/PendingScreen';
+import {ReportPassengerButton} from '../components/ReportPassengerButton';
 import {SeatOccupancy} from '../components/SeatOccupancy';
 import {useMinimumText} from '../hooks/useMinimumText';
-
-function PassengerList(props: {departure: Departure; bookings: SeatBooking[]}): ReactElement {
-  const {departure, bookings} = props;
-  const {t} = useTranslation('seats');
-  const isUnconfirmed = departure.kind === 'shuttle' && departure.state === 'open';
-  const canBoard = departure.isActive && !isUnconfirmed;
-  if (bookings.length === 0) {
-    const endedText = t(
-      departure.seatsLeft < departure.seatsTotal
-        ? 'driver.refundedAll'
-        : 'driver.noPassengersEnded',
-    );
-    const text = departure.isActive ? t('driver.noPassengers') : endedText;
-    return <InlineNotice icon="account-multiple-outline" text={text} />;
-  }
-  const boarded = bookings.filter(booking => booking.boardedAt !== null).length;
-  const boardedText = t('driver.boardedCount', {boarded, total: bookings.length});
-  return (
-    <>
-      <SectionTitle
-        title={t('driver.passengers')}
-        action={canBoard && <AppText aria-live="polite">{boardedText}</AppText>}
-      />
-      <Card isList>
-        {bookings.map(booking => (
-          <PassengerRow key={booking.id} booking={booking} canBoard={canBoard} />
-        ))}
-      </Card>
-    </>
-  );
-}
 
 function DepartureDetails({departure}: {departure: Departure}): ReactElement {
   const {t} = useTranslation('seats');
@@ -93,6 +60,7 @@ function DepartureDetails({departure}: {departure: Departure}): ReactElement {
       {departure.kind === 'intercity' && isAwaitingDeparture(state) && (
         <CancelOfferButton departureId={departure.id} />
       )}
+      {!!bookings.data?.length && <ReportPassengerButton bookings={bookings.data} />}
     </Screen>
   );
 }

@@ -14,12 +14,14 @@ import {useFormatters} from '@/shared/formatting';
 import type {ScreenProps} from '@/shared/navigation';
 import {CampusLandmarkField} from '../components/CampusLandmarkField';
 import {DriverField} from '../components/DriverChoice';
+import {useDeadlineText} from '../hooks/useDeadlineText';
 import {useShuttleForm} from '../hooks/useShuttleForm';
 
 export function EditShuttleScreen({route}: ScreenProps<'EditShuttle'>): ReactElement {
   const {campus, event, shuttle} = route.params;
   const {t} = useTranslation('seats');
-  const {formatDayAndTime} = useFormatters(campus);
+  const formatters = useFormatters(campus);
+  const formatDeadline = useDeadlineText(formatters);
   const form = useShuttleForm(route.params);
   const {draft, changeDraft, errors, price, saving} = form;
   const footer = (
@@ -35,7 +37,7 @@ export function EditShuttleScreen({route}: ScreenProps<'EditShuttle'>): ReactEle
     <Screen
       isPlain
       title={t(shuttle ? 'admin.editShuttle' : 'admin.addShuttle')}
-      subtitle={`${event.title} · ${formatDayAndTime(event.startsAt)}`}
+      subtitle={`${event.title} · ${formatters.formatDayAndTime(event.startsAt)}`}
       footer={footer}>
       <Column gap="lg">
         <CampusLandmarkField
@@ -90,7 +92,7 @@ export function EditShuttleScreen({route}: ScreenProps<'EditShuttle'>): ReactEle
         {errors.departAt === undefined && (
           <InlineNotice
             icon="timer-sand"
-            text={t('admin.decisionHint', {time: formatDayAndTime(getDecisionTime(draft))})}
+            text={t('admin.decisionHint', {time: formatDeadline(getDecisionTime(draft))})}
           />
         )}
       </Column>
