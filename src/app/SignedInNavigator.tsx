@@ -8,7 +8,7 @@ import {deliveryScreens} from '@/features/delivery';
 import {disputeScreens} from '@/features/disputes';
 import {DriverProvider, driverScreens} from '@/features/driver';
 import {NotificationBanner, notificationScreens} from '@/features/notifications';
-import {seatScreens} from '@/features/seats';
+import {OfflineTickets, seatScreens} from '@/features/seats';
 import {tripScreens} from '@/features/trips';
 import {walletScreens} from '@/features/wallet';
 import type {FeatureScreens, RouteParams} from '@/shared/navigation';
@@ -54,6 +54,7 @@ export function SignedInNavigator(): ReactElement {
     <ChatProvider>
       <DriverProvider>{navigator}</DriverProvider>
       <NotificationBanner />
+      <OfflineTickets />
     </ChatProvider>
   );
 }

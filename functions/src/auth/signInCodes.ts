@@ -77,8 +77,9 @@ export async function requestSignInCode(
   });
   if (isNewCode) {
     await sendCode(dependencies, destination.channel, address, code).catch(async (error: Error) => {
-      // A mail server's reply can quote the recipient, so the address is redacted.
-      logger.error(`Sending a code failed: ${error.message.replaceAll(address, '<address>')}`);
+      // A mail server's reply can quote the recipient and the text, so both are redacted.
+      const reason = error.message.replaceAll(address, '<address>').replaceAll(code, '<code>');
+      logger.error(`Sending a code failed: ${reason}`);
       await dependencies.store.delete(path);
       throw new OyenkoError('codeNotSent', `The ${destination.channel} sender failed.`);
     });
