@@ -1,4 +1,5 @@
 import {getCounterpartId} from '@domain/chatRules';
+import {DELETED_USER_NAME} from '@domain/documents/accountDeletion';
 import {chatPaths} from '@domain/documents/chat';
 import {
   queryConversationsOfDriver,
@@ -9,8 +10,6 @@ import type {ServerDependencies} from '../core/dependencies';
 import type {DocumentStore} from '../core/DocumentStore';
 import {processMatches} from '../core/processMatches';
 import {clearUnreadCount, deleteMessageNotification} from './unreadMessages';
-
-const ERASED_NAME = 'Deleted user';
 
 async function eraseFromConversation(
   store: DocumentStore,
@@ -27,7 +26,7 @@ async function eraseFromConversation(
     const counterpartId = getCounterpartId(conversation, userId);
     transaction.update(path, {
       memberIds: conversation.memberIds.filter(memberId => memberId !== userId),
-      names: {...conversation.names, [userId]: ERASED_NAME},
+      names: {...conversation.names, [userId]: DELETED_USER_NAME},
       vehicleDescription: conversation.driverId === userId ? '' : conversation.vehicleDescription,
       typing: {},
       readOnlyAt: Math.min(conversation.readOnlyAt ?? transaction.now, transaction.now),

@@ -1,10 +1,7 @@
-import type {CallableRequest, CallableResponse} from '@domain/callables';
-import {campusPaths} from '@domain/documents/campus';
+import type {CallableRequest} from '@domain/callables';
 import {tripPaths} from '@domain/documents/trip';
 import {userPaths, type UserAccount} from '@domain/documents/user';
 import {OyenkoError} from '@domain/errors';
-import {estimateTravelMs, findNearest} from '@domain/geography';
-import {queryOnlineDrivers} from '@domain/queries/trips';
 import {DAY_MS} from '@domain/time';
 import type {ServerDependencies} from '../core/dependencies';
 import type {Caller} from '../core/serverModule';
@@ -65,29 +62,4 @@ export function setDriverOnline(
       expiresAt: now + DAY_MS,
     });
   });
-}
-
-/** Riders get a count and an estimate, never a driver's position. */
-export async function getDriverAvailability(
-  {store, clock}: ServerDependencies,
-  {user: {campusId}}: Caller,
-  {pickupId}: CallableRequest<'getDriverAvailability'>,
-): Promise<CallableResponse<'getDriverAvailability'>> {
-  const onlineDrivers = queryOnlineDrivers(campusId, clock.now());
-  if (pickupId === null) {
-    return {driverCount: await store.count(onlineDrivers), pickupEtaMs: null};
-  }
-  const [driverCount, drivers, pickup, campus] = await Promise.all([
-    store.count(onlineDrivers),
-    store.query(onlineDrivers),
-    store.getRequired(campusPaths.landmark(campusId, pickupId)),
-    store.getRequired(campusPaths.campus(campusId)),
-  ]);
-  const nearest = findNearest(drivers, pickup);
-  if (!nearest) {
-    return {driverCount, pickupEtaMs: null};
-  }
-  // Whole minutes, so that estimates for several landmarks do not reveal the driver's position.
-  const travelMs = estimateTravelMs(nearest, pickup, campus.roadDistanceFactor);
-  return {driverCount, pickupEtaMs: Math.max(1, Math.ceil(travelMs / 60_000)) * 60_000};
 }

@@ -12,8 +12,9 @@ import {
   ratingSchema,
 } from '../core/schemas';
 import type {ServerModule} from '../core/serverModule';
-import {getDriverAvailability, setDriverOnline, setUserMode} from './driverPresence';
+import {setDriverOnline, setUserMode} from './driverPresence';
 import {setFavouriteLandmark} from './favouriteLandmarks';
+import {getDriverAvailability} from './getDriverAvailability';
 import {rateTrip} from './rateTrip';
 import {cancelTrip, confirmTripEnd} from './requesterActions';
 import {requestDelivery, requestRide} from './requestTrip';

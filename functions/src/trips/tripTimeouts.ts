@@ -34,11 +34,12 @@ export function expireTrip(
 
 export async function expireOverdueTrips(dependencies: ServerDependencies): Promise<void> {
   const {store, clock} = dependencies;
-  await Promise.all(
-    (['ride', 'delivery'] as const).map(kind =>
-      processMatches(store, queryOverdueTrips(kind, clock.now()), trip =>
-        runTripTransaction(dependencies, toTripReference(trip), applyTimeout),
-      ),
+  const runs = (['ride', 'delivery'] as const).map(kind =>
+    processMatches(store, queryOverdueTrips(kind, clock.now()), trip =>
+      runTripTransaction(dependencies, toTripReference(trip), applyTimeout),
     ),
   );
+  // A function gets no CPU after it rejects, so both runs finish before a failure is thrown.
+  await Promise.allSettled(runs);
+  await Promise.all(runs);
 }

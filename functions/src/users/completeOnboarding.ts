@@ -4,6 +4,7 @@ import {accountPaths} from '@domain/documents/accountDeletion';
 import {campusPaths} from '@domain/documents/campus';
 import {userPaths, type UserAccount} from '@domain/documents/user';
 import {OyenkoError} from '@domain/errors';
+import {REFERRAL_CODE_LENGTH} from '@domain/seatRules';
 import type {ServerDependencies} from '../core/dependencies';
 import type {SessionCaller} from '../core/serverModule';
 import type {StoreTransaction} from '../core/StoreTransaction';
@@ -12,7 +13,6 @@ import {buildIdFields, buildSearchKeys} from './identity';
 
 // No 0, O, 1, I or L: people read these codes aloud and retype them.
 const REFERRAL_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
-const REFERRAL_CODE_LENGTH = 6;
 const MAX_REFERRAL_ATTEMPTS = 5;
 
 async function reserveReferralCode(transaction: StoreTransaction, userId: string): Promise<string> {

@@ -1,4 +1,5 @@
 import {disputePaths} from '@domain/documents/dispute';
+import {ledgerPaths} from '@domain/documents/ledger';
 import {HOUR_MS, MINUTE_MS} from '@domain/time';
 import {backend, setUpBackend} from '../../../../dev/testing/handlerBackend';
 
@@ -35,6 +36,16 @@ test('two overlapping runs of the job refund once', async () => {
   await Promise.all([runJobAfter(5 * MINUTE_MS), runJobAfter(0)]);
 
   expect(await backend.getBalances(rider)).toEqual(FULLY_REFUNDED);
+});
+
+test('a ride that cannot be refunded does not keep a delivery from expiring', async () => {
+  const {rider} = await backend.createRide('requested');
+  const {sender} = await backend.createDelivery('accepted');
+  await backend.store.delete(ledgerPaths.wallet(rider.id));
+
+  await expect(runJobAfter(30 * MINUTE_MS)).rejects.toThrow('1 of rides failed.');
+
+  expect(await backend.getBalances(sender)).toEqual(FULLY_REFUNDED);
 });
 
 test.each(['accepted', 'arriving'])(
