@@ -143,6 +143,18 @@ test('the detail of a refund shows the hold, the fee and the returned amount', a
   ]);
 });
 
+test('a date filter without matches shows "No transactions"', async () => {
+  await openWallet(await backend.createRider());
+  await press('See all');
+
+  await press('Filter by status and date');
+  await press(/^To:/);
+  await enterText('Date picker', String(Date.UTC(2020, 0, 1)));
+  await press('Show transactions');
+
+  expect(await screen.findByText('No transactions')).toBeOnTheScreen();
+});
+
 test.each([50, 5_000])(
   'Wallet and Transactions read 21 wallet documents for a user with %i rows',
   async rowCount => {

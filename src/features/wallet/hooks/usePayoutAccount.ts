@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import type {Bank, BankAccount} from '@domain/documents/payment';
 import {
   getAccountNumberFormat,
@@ -8,8 +8,8 @@ import {
 import {querySavedBankAccounts} from '@domain/queries/payments';
 import {useAccount} from '@/shared/account';
 import {useQuery, useServerData, type Resource} from '@/shared/firebase';
+import {useIsTyping} from './useIsTyping';
 
-const TYPING_PAUSE_MS = 1200;
 export const NEW_ACCOUNT_ID = 'new';
 
 export interface PayoutAccountForm {
@@ -28,19 +28,6 @@ export interface PayoutAccountForm {
   account: BankAccount | null;
 }
 
-/** Look-ups are rate-limited, so a number of variable length waits for a pause in typing. */
-function useSettledNumber(
-  accountNumber: string | null,
-  format: AccountNumberFormat,
-): string | null {
-  const [settledNumber, setSettledNumber] = useState<string | null>(null);
-  useEffect(() => {
-    const timeout = setTimeout(() => setSettledNumber(accountNumber), TYPING_PAUSE_MS);
-    return () => clearTimeout(timeout);
-  }, [accountNumber]);
-  return format !== 'ghanaianBank' || settledNumber === accountNumber ? accountNumber : null;
-}
-
 /** Chooses a saved account, or resolves a new one as soon as its number is complete. */
 export function usePayoutAccount(): PayoutAccountForm {
   const {user, campus} = useAccount();
@@ -51,7 +38,9 @@ export function usePayoutAccount(): PayoutAccountForm {
 
   const format = getAccountNumberFormat(bank, campus.currency);
   const accountNumber = parseAccountNumber(numberText, format);
-  const settledNumber = useSettledNumber(accountNumber, format);
+  const isTyping = useIsTyping(numberText);
+  // Look-ups are rate-limited, so a number of variable length waits for a pause in typing.
+  const settledNumber = format === 'ghanaianBank' && isTyping ? null : accountNumber;
   const lookup = useServerData(
     'resolveBankAccount',
     bank && settledNumber ? {bankCode: bank.code, accountNumber: settledNumber} : null,

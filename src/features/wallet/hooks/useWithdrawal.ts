@@ -10,6 +10,7 @@ import {useFormatters} from '@/shared/formatting';
 import {useAppNavigation} from '@/shared/navigation';
 import {useServices} from '@/shared/services';
 import {GATEWAY_CALL_TIMEOUT_MS} from '../data/timeouts';
+import {useIsTyping} from './useIsTyping';
 
 interface WithdrawalForm {
   amountText: string;
@@ -32,6 +33,7 @@ export function useWithdrawal(): WithdrawalForm {
   const available = useWallet().data?.available ?? 0;
   const {minimum, maximum} = WITHDRAWAL_LIMITS[currency];
   const [amountText, setAmountText] = useState('');
+  const isTyping = useIsTyping(amountText);
   const [submittedAmount, setSubmittedAmount] = useState<MinorUnits | null>(null);
   // Never renewed: after a timeout, a retry must find the first withdrawal, not make a second.
   const [requestId] = useRequestId();
@@ -67,7 +69,8 @@ export function useWithdrawal(): WithdrawalForm {
       available: formatAmount(available),
       minimum: formatAmount(minimum),
     }),
-    amountError,
+    // `20` is on its way to `2000`, so it is not yet a mistake.
+    amountError: isTyping ? undefined : amountError,
     amount: parsedAmount.problem || amountError ? null : parsedAmount.amount,
     submit,
   };

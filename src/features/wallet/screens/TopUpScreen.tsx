@@ -2,7 +2,7 @@ import {useEffect, useState, type ReactElement} from 'react';
 import {useIsFocused} from '@react-navigation/native';
 import {formatAmountDigits} from '@domain/money';
 import {getCoveringTopup} from '@domain/paymentRules';
-import {useAccount} from '@/shared/account';
+import {useAccount, useWallet} from '@/shared/account';
 import type {ScreenProps} from '@/shared/navigation';
 import {TopupAmountStep} from '../components/TopupAmountStep';
 import {TopupCheckoutStep} from '../components/TopupCheckoutStep';
@@ -11,7 +11,9 @@ import {useTopup} from '../hooks/useTopup';
 
 /** The three steps share one route, so that going back from any of them reaches the caller. */
 export function TopUpScreen({navigation, route}: ScreenProps<'TopUp'>): ReactElement {
-  const shortfall = route.params?.shortfall;
+  const debt = useWallet().data?.debt ?? 0;
+  // A credit repays the wallet's debt before it can pay for the booking.
+  const shortfall = route.params && route.params.shortfall + debt;
   const {currency} = useAccount().campus;
   const flow = useTopup();
   const [amountText, setAmountText] = useState(
