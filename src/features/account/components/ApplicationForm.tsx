@@ -5,15 +5,14 @@ import {VEHICLE_TYPES, type Vehicle} from '@domain/documents/user';
 import {VEHICLE_SEATS, VEHICLE_TEXT_LIMITS} from '@domain/driverApplication';
 import {ImageField} from '@/features/images';
 import {useAccount} from '@/shared/account';
-import {VEHICLE_ICONS} from '@/shared/components';
 import {
   AppText,
-  ChipGroup,
   Column,
   DiscardGuard,
   FieldFrame,
   InlineNotice,
   Screen,
+  SegmentedChoice,
   Stepper,
   SubmitButton,
   TextField,
@@ -29,13 +28,11 @@ function VehicleFields({form}: {form: ApplicationFormState}): ReactElement {
   return (
     <>
       <FieldFrame label={t('application.type')}>
-        <ChipGroup
-          wrap
+        <SegmentedChoice
           label={t('application.type')}
           choices={VEHICLE_TYPES.map(value => ({
             value,
             label: t(`common:vehicleType.${value}`),
-            icon: VEHICLE_ICONS[value],
           }))}
           value={draft.type}
           onChange={form.changeType}

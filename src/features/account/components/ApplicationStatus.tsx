@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {UserAccount, Vehicle} from '@domain/documents/user';
 import {getDrivingBlocker} from '@domain/tripRules';
@@ -73,13 +73,25 @@ function VehicleCard({vehicle}: {vehicle: Vehicle}): ReactElement {
 function StartDrivingButton(): ReactElement {
   const {t} = useTranslation('account');
   const navigation = useAppNavigation();
+  const isDriverMode = useAccount().user.mode === 'driver';
   const modeSwitch = useModeSwitch();
+  const [isStarting, setIsStarting] = useState(false);
+  // The Drive tab exists only once the user document shows the new mode.
+  useEffect(() => {
+    if (isStarting && isDriverMode) {
+      navigation.popTo('Tabs', {screen: 'Drive'});
+    }
+  }, [isStarting, isDriverMode, navigation]);
   return (
     <SubmitButton
-      label={t('menu.switchMode', {mode: modeSwitch.label})}
+      label={
+        isDriverMode
+          ? t('application.startDriving')
+          : t('menu.switchMode', {mode: modeSwitch.label})
+      }
       error={modeSwitch.error}
-      isPending={modeSwitch.isPending}
-      onPress={async () => (await modeSwitch.run()) && navigation.popTo('Tabs')}
+      isPending={modeSwitch.isPending || isStarting}
+      onPress={async () => setIsStarting(isDriverMode || (await modeSwitch.run()))}
     />
   );
 }
@@ -91,7 +103,7 @@ export function ApplicationStatus(props: {vehicle: Vehicle; onEdit: () => void})
   const state = getApplicationState(user);
   const footers = {
     pending: <Button variant="secondary" label={t('application.edit')} onPress={props.onEdit} />,
-    approved: user.mode === 'rider' && <StartDrivingButton />,
+    approved: <StartDrivingButton />,
     idNotVerified: (
       <Button label={t('application.idAction')} onPress={() => navigation.navigate('CampusId')} />
     ),

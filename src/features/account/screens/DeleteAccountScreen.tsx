@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {DeletionBlocker} from '@domain/callables/account';
 import {useDependencies} from '@/di';
 import {
+  AppText,
   Card,
   CardsSkeleton,
   ConfirmDialog,
@@ -11,6 +12,7 @@ import {
   ListRow,
   ResourceView,
   Screen,
+  SectionTitle,
   SubmitButton,
   type IconName,
 } from '@/shared/design-system';
@@ -95,19 +97,12 @@ export function DeleteAccountScreen(): ReactElement {
             ) : (
               <InlineNotice tone="green" icon="check-circle-outline" text={t('deletion.ready')} />
             )}
-            <Card isList>
-              <ListRow
-                icon="account-remove-outline"
-                tone="red"
-                title={t('deletion.erasedTitle')}
-                subtitle={t('deletion.erased')}
-              />
+            <Card gap="sm">
+              <SectionTitle title={t('deletion.erasedTitle')} />
+              <AppText>{t('deletion.erased')}</AppText>
               <Divider />
-              <ListRow
-                icon="receipt-text-outline"
-                title={t('deletion.keptTitle')}
-                subtitle={t('deletion.kept')}
-              />
+              <SectionTitle title={t('deletion.keptTitle')} />
+              <AppText>{t('deletion.kept')}</AppText>
             </Card>
           </>
         )}

@@ -103,7 +103,8 @@ export function DecisionButton({target, details, onRefusal}: DecisionButtonProps
   const footer = (
     <SubmitButton
       label={submitLabel}
-      footnote={t('admin.decide.final')}
+      // On a small screen the reason field can be scrolled out of view.
+      footnote={form.errors.reason ?? t('admin.decide.final')}
       error={submit.error}
       isPending={submit.isPending}
       onPress={submit.run}

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {DisputeDetails, DisputeTarget} from '@domain/callables/disputes';
 import {disputePaths, type Dispute} from '@domain/documents/dispute';
@@ -62,8 +62,13 @@ function LoadedCase({dispute}: {dispute: Dispute}): ReactElement {
   const {t} = useTranslation(['disputes', 'errors']);
   const target: DisputeTarget = {campusId: dispute.campusId, disputeId: dispute.id};
   const details = useServerData('getDisputeDetails', target);
-  const footer = dispute.status === 'open' && details.data && (
-    <DecisionButton target={target} details={details.data} onRefusal={details.retry} />
+  // A failed reload must not unmount the decision form, which holds the admin's typed reason.
+  const [lastDetails, setLastDetails] = useState(details.data);
+  if (details.data && details.data !== lastDetails) {
+    setLastDetails(details.data);
+  }
+  const footer = dispute.status === 'open' && lastDetails && (
+    <DecisionButton target={target} details={lastDetails} onRefusal={details.retry} />
   );
   return (
     <Screen title={t('admin.caseTitle')} footer={footer}>

@@ -48,7 +48,7 @@ function useCaseHeadline({status, decisions, payerId, driverId}: Dispute): strin
 
 function CaseSummary({dispute}: {dispute: Dispute}): ReactElement {
   const {t} = useTranslation('disputes');
-  const {formatDay} = useFormatters();
+  const {formatDayAndTime} = useFormatters();
   const headline = useCaseHeadline(dispute);
   const isOpen = dispute.status === 'open';
   return (
@@ -66,7 +66,7 @@ function CaseSummary({dispute}: {dispute: Dispute}): ReactElement {
         <CaseStatusBadge status={dispute.status} />
       </Column>
       <Card isList>
-        <SubjectRow subject={dispute} note={t('openedOn', {day: formatDay(dispute.createdAt)})} />
+        <SubjectRow subject={dispute} note={formatDayAndTime(dispute.createdAt)} />
       </Card>
       {dispute.cause !== 'report' && <InlineNotice text={t(`cause.${dispute.cause}`)} />}
       <DecisionCards dispute={dispute} />

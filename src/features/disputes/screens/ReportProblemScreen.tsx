@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ReportContext} from '@domain/callables/disputes';
 import {getReportReasons} from '@domain/disputeRules';
+import {EMERGENCY_NUMBER} from '@domain/documents/campus';
 import type {LedgerReferenceType} from '@domain/documents/ledger';
 import {TEXT_LIMITS} from '@domain/text';
 import {useDependencies} from '@/di';
@@ -26,8 +27,6 @@ import {useAction, useServerData} from '@/shared/firebase';
 import type {ScreenProps} from '@/shared/navigation';
 import {SubjectRow} from '../components/SubjectRow';
 import {useReportForm, type ReportFormState} from '../hooks/useReportForm';
-
-const EMERGENCY_NUMBER = '112';
 
 function EmergencyNotice(): ReactElement {
   const {t} = useTranslation('disputes');

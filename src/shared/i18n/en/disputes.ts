@@ -8,7 +8,6 @@ export const disputesStrings = {
     topup: 'Payment',
     withdrawal: 'Payment',
   },
-  openedOn: 'Opened: {{day}}',
   status: {open: 'In review', decided: 'Decided'},
   reason: {
     askedForMore: 'Driver asked for more',
@@ -54,8 +53,8 @@ export const disputesStrings = {
   },
   case: {
     title: 'Your case',
-    openTitle: 'The transport office is looking into it',
-    openBody: 'We’ll notify you as soon as they decide.',
+    openTitle: 'We’re looking into it',
+    openBody: 'You’ll be notified when the transport office decides.',
     refunded: '{{amount}} refunded to you',
     noRefund: 'No refund',
     driverKeeps: 'You keep {{amount}}',
@@ -71,7 +70,7 @@ export const disputesStrings = {
     title: 'The office’s decision',
     earlierTitle: 'Earlier decision',
     outcome: {refund: 'Refund', release: 'Release', split: 'Split', close: 'Closed'},
-    toPayer: 'Refunded to the customer',
+    toPayer: 'Refunded',
     toDriver: 'For the driver',
   },
   admin: {
