@@ -2,6 +2,7 @@ import type {PropsWithChildren, ReactElement} from 'react';
 import {createRoot} from 'react-dom/client';
 import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
 import {browserLocalPersistence, signInWithCustomToken} from 'firebase/auth';
+import {setLogLevel} from 'firebase/firestore';
 import {App} from '@/app/App';
 import type {AppDependencies} from '@/di';
 import {connectToEmulators} from '../../appFakes/connectToEmulators';
@@ -32,7 +33,13 @@ function PhoneInsets({children}: PropsWithChildren): ReactElement {
   return <SafeAreaInsetsContext value={PHONE_INSETS}>{children}</SafeAreaInsetsContext>;
 }
 
-const deviceName = new URLSearchParams(location.search).get('name') ?? 'phone';
+const searchParams = new URLSearchParams(location.search);
+// The benchmarks count billed operations from the SDK's log.
+if (searchParams.has('logFirestore')) {
+  setLogLevel('debug');
+}
+
+const deviceName = searchParams.get('name') ?? 'phone';
 const device = new FakeDevice();
 const firebase = connectToEmulators({
   appName: deviceName,
