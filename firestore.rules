@@ -13,7 +13,9 @@ service cloud.firestore {
 
     // Each look-up is billed, so rules test the cheap conditions first.
     function isAdminOf(campusId) {
-      return isSignedIn() && campusId in get(/databases/$(database)/documents/admins/$(request.auth.uid)).data.campusIds;
+      return isSignedIn()
+        && campusId in get(/databases/$(database)/documents/admins/$(request.auth.uid)).data.campusIds
+        && !getUser(request.auth.uid).isSuspended;
     }
 
     function getUser(userId) {

@@ -26,6 +26,7 @@ const LOCATION = {kind: 'location', lat: 6.52, lng: 3.39, landmarkName: 'New Hal
 beforeEach(() =>
   seedDocuments({
     'conversations/c': CONVERSATION,
+    'users/admin': {isSuspended: false},
     'admins/admin': {campusIds: ['unilag']},
     'images/riderPhoto': {ownerId: 'rider'},
     'images/driverPhoto': {ownerId: 'driver'},

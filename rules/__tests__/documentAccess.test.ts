@@ -19,6 +19,8 @@ const BASE_DOCUMENTS = {
   'users/owner': {...approvedDriver, driverStatus: 'none'},
   'users/driver': approvedDriver,
   'users/stranger': {...approvedDriver, campusId: 'oau'},
+  'users/admin': {...approvedDriver, driverStatus: 'none'},
+  'users/otherAdmin': {...approvedDriver, driverStatus: 'none', campusId: 'oau'},
   'wallets/owner': {campusId},
   'admins/admin': {campusIds: [campusId]},
   'admins/otherAdmin': {campusIds: ['oau']},
@@ -92,6 +94,12 @@ describe.each(CASES)('%s', (path, data, readerIds) => {
       }),
     );
   });
+});
+
+test('a suspended admin cannot read the campus’s users', async () => {
+  await seedDocuments({...BASE_DOCUMENTS, 'users/admin': {campusId, isSuspended: true}});
+
+  await assertFails(getDoc(doc(getClient('admin'), 'users/owner')));
 });
 
 test('a user cannot grant themselves the admin role', async () => {

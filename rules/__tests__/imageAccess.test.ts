@@ -9,6 +9,8 @@ const PATHS = ['images/a', 'images/a/content/full'];
 
 function seedImageDocuments(audience: {viewerIds: string[]; isVisibleToAdmins: boolean}) {
   return seedDocuments({
+    'users/admin': {isSuspended: false},
+    'users/otherAdmin': {isSuspended: false},
     'admins/admin': {campusIds: ['unilag']},
     'admins/otherAdmin': {campusIds: ['oau']},
     'images/a': {ownerId: 'owner', campusId: 'unilag', ...audience},
