@@ -18,7 +18,7 @@ export type LandmarkSettings = Omit<Landmark, 'id' | 'campusId' | 'isActive'>;
 
 export const MAX_SHORT_NAME_LENGTH = 12;
 export const MAX_PHONE_LENGTH = 24;
-export const MAX_ALIAS_COUNT = 10;
+const MAX_ALIAS_COUNT = 10;
 export const CAMPUS_RADIUS_KM = 15;
 export const TARIFF_AMOUNT_FIELDS = [
   'baseFare',

@@ -3,8 +3,8 @@ import {estimateTravelMs, type LatLng} from './geography';
 import {MINUTE_MS, SECOND_MS, type EpochMs} from './time';
 
 export const STOP_DURATION_MS = 20 * SECOND_MS;
-export const MAX_DETOUR_MS = 3 * MINUTE_MS;
-export const MAX_PICKUP_WAIT_MS = 10 * MINUTE_MS;
+const MAX_DETOUR_MS = 3 * MINUTE_MS;
+const MAX_PICKUP_WAIT_MS = 10 * MINUTE_MS;
 /** How much one new request may postpone the pickup of an accepted rider. */
 const MAX_PICKUP_DELAY_MS = 3 * MINUTE_MS;
 

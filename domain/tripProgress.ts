@@ -8,7 +8,7 @@ export function isParcelReturning(trip: Trip): boolean {
 }
 
 /** The landmark that the driver is heading for. */
-export function getNextLandmark(trip: Trip): LandmarkSummary {
+function getNextLandmark(trip: Trip): LandmarkSummary {
   return trip.startedAt === null || isParcelReturning(trip) ? trip.pickup : trip.dropoff;
 }
 

@@ -7,7 +7,7 @@ import {HOUR_MS, MINUTE_MS, SECOND_MS, type EpochMs} from './time';
 export const REQUEST_TIMEOUT_MS = 5 * MINUTE_MS;
 export const START_TIMEOUT_MS = 30 * MINUTE_MS;
 export const COMPLETION_TIMEOUT_MS = 3 * HOUR_MS;
-export const LATE_DRIVER_MS = 10 * MINUTE_MS;
+const LATE_DRIVER_MS = 10 * MINUTE_MS;
 export const RIDER_WAIT_MS = 5 * MINUTE_MS;
 export const RECIPIENT_WAIT_MS = 10 * MINUTE_MS;
 export const FRESH_FIX_MS = 30 * SECOND_MS;

@@ -1,11 +1,10 @@
 import {getBookingKey, type BookingReference} from '@domain/documents/booking';
 import {chatPaths} from '@domain/documents/chat';
-import {imagePaths} from '@domain/documents/image';
 import type {DriverSummary} from '@domain/documents/user';
 import {queryMessagesFrom} from '@domain/queries/chat';
 import {DAY_MS} from '@domain/time';
 import type {StoreTransaction} from '../core/StoreTransaction';
-import {setImageViewers} from '../images/imageAccess';
+import {removeImageViewer} from '../images/imageAccess';
 import {clearUnreadCount, deleteMessageNotification} from './unreadMessages';
 
 export interface NewConversation extends BookingReference {
@@ -73,13 +72,6 @@ async function revokeImageAccess(
 ): Promise<void> {
   const messages = await transaction.query(queryMessagesFrom(conversationId, senderId, 'image'));
   for (const message of messages.filter(candidate => candidate.kind === 'image')) {
-    const image = await transaction.get(imagePaths.image(message.imageId));
-    if (image !== null) {
-      setImageViewers(
-        transaction,
-        image.id,
-        image.viewerIds.filter(id => id !== viewerId),
-      );
-    }
+    await removeImageViewer(transaction, message.imageId, viewerId);
   }
 }

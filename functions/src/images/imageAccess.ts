@@ -36,3 +36,27 @@ export function setImageViewers(
 ): void {
   transaction.update(imagePaths.image(imageId), {viewerIds});
 }
+
+/** Other viewers stay, because one photo can be attached to several bookings. */
+export async function addImageViewer(
+  transaction: StoreTransaction,
+  imageId: string,
+  viewerId: string,
+): Promise<void> {
+  const image = await transaction.get(imagePaths.image(imageId));
+  if (image !== null && !image.viewerIds.includes(viewerId)) {
+    transaction.update(imagePaths.image(imageId), {viewerIds: [...image.viewerIds, viewerId]});
+  }
+}
+
+export async function removeImageViewer(
+  transaction: StoreTransaction,
+  imageId: string,
+  viewerId: string,
+): Promise<void> {
+  const image = await transaction.get(imagePaths.image(imageId));
+  if (image?.viewerIds.includes(viewerId)) {
+    const viewerIds = image.viewerIds.filter(id => id !== viewerId);
+    transaction.update(imagePaths.image(imageId), {viewerIds});
+  }
+}

@@ -16,5 +16,5 @@ export const imageModule: ServerModule<ImageCallables> = {
       handler: storeImage,
     },
   },
-  jobs: {deleteUnattachedImages: {schedule: 'every 24 hours', run: deleteUnattachedImages}},
+  jobs: {deleteUnattachedImages: {schedule: 'every 1 hours', run: deleteUnattachedImages}},
 };

@@ -67,7 +67,7 @@ export function describeStatus(
   timeZone: TimeZone,
 ): StatusText {
   const requester = getFirstName(trip.requester.name);
-  const driver = getFirstName(trip.driver?.name ?? 'The driver');
+  const driver = trip.driver ? getFirstName(trip.driver.name) : 'The driver';
   const isRide = trip.kind === 'ride';
   const pickupPurpose = isRide ? `pick up ${requester}` : 'collect the parcel';
   switch (trip.state) {

@@ -10,7 +10,7 @@ import {openConversation, removeConversationDriver} from '../chat/conversationLi
 import type {ServerDependencies} from '../core/dependencies';
 import type {Caller} from '../core/serverModule';
 import {assignDisputeDriver} from '../disputes/openDisputeCase';
-import {setImageViewers} from '../images/imageAccess';
+import {addImageViewer, removeImageViewer} from '../images/imageAccess';
 import {loadApprovedDriver, type ApprovedDriver} from '../users/guards';
 import {assertDriverMode} from './driverPresence';
 import {changeRouteStops, getRouteStops, removeTripFromRoute} from './driverRoute';
@@ -67,9 +67,6 @@ function assignDriver(
     updatedAt: now,
     expiresAt: now + DAY_MS,
   });
-  if (trip.kind === 'delivery' && trip.itemImageId !== null) {
-    setImageViewers(transaction, trip.itemImageId, [user.id]);
-  }
   return transitionTrip(context, trip, {
     state: 'accepted',
     deadlineAt: now + START_TIMEOUT_MS,
@@ -116,6 +113,9 @@ export async function acceptTrip(
     }
     const acceptedTrip = assignDriver(context, trip, driver, presence);
     await changeRouteStops(transaction, userId, () => plan.stops);
+    if (trip.kind === 'delivery' && trip.itemImageId !== null) {
+      await addImageViewer(transaction, trip.itemImageId, userId);
+    }
     if (trip.disputeId !== null) {
       await assignDisputeDriver(transaction, trip.disputeId, userId);
     }
@@ -146,7 +146,7 @@ export async function returnTripToSearch(
   await removeTripFromRoute(transaction, trip);
   await removeConversationDriver(transaction, trip.conversationId!, trip.requesterId);
   if (trip.kind === 'delivery' && trip.itemImageId !== null) {
-    setImageViewers(transaction, trip.itemImageId, []);
+    await removeImageViewer(transaction, trip.itemImageId, trip.driverId);
   }
   // The previous driver's wrong guesses must not count against the next driver.
   transaction.update(tripPaths.pins(toTripReference(trip)), {

@@ -82,13 +82,38 @@ describe('the item photo', () => {
     const imageId = await seedImage(backend.dependencies, sender, 'parcel');
     const trip = await backend.bookDelivery(sender, {imageId});
     await backend.driveTrip(driver, trip, 'accepted');
-    return {driver, trip, getImage: () => backend.store.getRequired(imagePaths.image(imageId))};
+    return {
+      sender,
+      driver,
+      trip,
+      imageId,
+      getImage: () => backend.store.getRequired(imagePaths.image(imageId)),
+    };
   }
 
   test('becomes readable by the driver who accepts', async () => {
     const {driver, getImage} = await createAcceptedDeliveryWithPhoto();
 
     expect(await getImage()).toMatchObject({viewerIds: [driver.id], expiresAt: null});
+  });
+
+  test('stays readable by the first driver when the sender reuses it', async () => {
+    const {sender, driver, imageId, getImage} = await createAcceptedDeliveryWithPhoto();
+    const secondDriver = await backend.createDriver();
+    const secondTrip = await backend.bookDelivery(sender, {imageId});
+
+    await backend.driveTrip(secondDriver, secondTrip, 'accepted');
+
+    expect((await getImage()).viewerIds).toEqual([driver.id, secondDriver.id]);
+  });
+
+  test('does not block a driver’s cancellation once it is deleted', async () => {
+    const {driver, trip, imageId} = await createAcceptedDeliveryWithPhoto();
+    await backend.store.delete(imagePaths.image(imageId));
+
+    await backend.call(driver, 'withdrawFromTrip', {...trip, reason: 'unsuitableRequest'});
+
+    expect((await backend.getTrip(trip)).state).toBe('requested');
   });
 
   test('is no longer readable by a driver who cancels', async () => {
