@@ -12,11 +12,15 @@ import {
   queryPendingTopupsOfUser,
   queryPendingWithdrawalsOfUser,
 } from '@domain/queries/payments';
+import {
+  queryActiveDepartures,
+  queryDriverBookings,
+  queryPassengerBookings,
+} from '@domain/queries/seats';
 import type {QuerySpec} from '@domain/querySpec';
 import type {ServerDependencies} from '../core/dependencies';
 import type {Caller} from '../core/serverModule';
 import type {StoreTransaction} from '../core/StoreTransaction';
-import {hasOpenSeatCommitments} from '../seats/seatAccounts';
 import {getRouteStops} from '../trips/driverRoute';
 
 /** Every read is in `transaction`, so a concurrent booking or credit is either seen or refused. */
@@ -30,7 +34,10 @@ async function findDeletionBlockers(
   const wallet = await transaction.getRequired(ledgerPaths.wallet(id));
   const checks: Record<DeletionBlocker, boolean> = {
     trip: activeTrips.length > 0 || (await getRouteStops(transaction, id)).length > 0,
-    seat: await hasOpenSeatCommitments(transaction, id),
+    seat:
+      (await hasMatch(queryPassengerBookings(id, true))) ||
+      (await hasMatch(queryDriverBookings(id, true))) ||
+      (await hasMatch(queryActiveDepartures(id))),
     dispute: await hasMatch(queryDisputesOfParty(id, 'open')),
     hold: await hasMatch(queryOpenHolds(id)),
     topup: await hasMatch(queryPendingTopupsOfUser(id)),
