@@ -1,4 +1,4 @@
-import {useEffect, useSyncExternalStore} from 'react';
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppState} from 'react-native';
 import {useDependencies} from '@/di';
@@ -14,10 +14,6 @@ export function useLocationPublishing(): void {
   const {shift, publisher} = useDriverSession();
   const {serverStops} = useDriverRoute();
   const isPublishing = useObservable(shift.isActive) || serverStops.length > 0;
-  const hasPosition = useSyncExternalStore(
-    publisher.position.subscribe,
-    () => publisher.position.getSnapshot() !== null,
-  );
 
   useEffect(() => publisher.setTrips(listRouteTrips(serverStops)), [publisher, serverStops]);
 
@@ -25,6 +21,14 @@ export function useLocationPublishing(): void {
     if (!isPublishing) {
       return;
     }
+    const reportError = (error: unknown): void =>
+      crashReporter.recordError(error, 'backgroundService');
+    // Android refuses a location service without the permission, which a first position proves.
+    const stopAwaitingPosition = publisher.position.subscribe(() => {
+      stopAwaitingPosition();
+      const notification = {title: t('background.title'), body: t('background.body')};
+      backgroundService.start(notification).catch(reportError);
+    });
     const stopPublishing = publisher.start();
     const subscription = AppState.addEventListener('change', state => {
       if (state === 'active' && publisher.isLocationLost.getSnapshot()) {
@@ -33,19 +37,9 @@ export function useLocationPublishing(): void {
     });
     return () => {
       subscription.remove();
+      stopAwaitingPosition();
       stopPublishing();
+      backgroundService.stop().catch(reportError);
     };
-  }, [publisher, isPublishing]);
-
-  // Android refuses a location service without the permission, which a first position proves.
-  useEffect(() => {
-    if (!hasPosition) {
-      return;
-    }
-    const reportError = (error: unknown): void =>
-      crashReporter.recordError(error, 'backgroundService');
-    const notification = {title: t('background.title'), body: t('background.body')};
-    backgroundService.start(notification).catch(reportError);
-    return () => void backgroundService.stop().catch(reportError);
-  }, [backgroundService, crashReporter, hasPosition, t]);
+  }, [backgroundService, crashReporter, publisher, isPublishing, t]);
 }
