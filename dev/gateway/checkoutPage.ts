@@ -1,3 +1,4 @@
+import {setTimeout} from 'node:timers';
 import express, {type Router} from 'express';
 import {formatMoney} from '@domain/money';
 import type {FakeCharge, FakePaystack} from './FakePaystack';
