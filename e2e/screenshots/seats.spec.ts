@@ -8,6 +8,8 @@ import {test} from '../support/fixtures';
 import type {Phone} from '../support/Phone';
 import {openEventEditor, pickLandmark, pickTime} from '../support/seatSteps';
 
+test.beforeEach(({backend}) => backend.createDefaultCampus({name: 'University of Lagos'}));
+
 function getTime(dayOffset: number, hour: number) {
   return getStartOfDay(Date.now(), 'Africa/Lagos') + dayOffset * DAY_MS + hour * HOUR_MS;
 }
@@ -17,7 +19,10 @@ function scrollTo(phone: Phone, text: string | RegExp) {
 }
 
 async function arrangeOffers(backend: TestBackend) {
-  const {id: destinationCampusId} = await backend.createCampus({template: 'oau'});
+  const {id: destinationCampusId} = await backend.createCampus({
+    template: 'oau',
+    name: 'Obafemi Awolowo University',
+  });
   const driver = await backend.createDriver({
     name: 'Bola Ogunleye',
     vehicle: {type: 'minivan', make: 'Toyota Sienna', colour: 'Grey', seats: 6},

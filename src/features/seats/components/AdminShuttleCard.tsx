@@ -3,11 +3,12 @@ import {useTranslation} from 'react-i18next';
 import type {Shuttle} from '@domain/documents/seats';
 import {getBookedSeatCount, isAwaitingDeparture} from '@domain/seatRules';
 import {PartyRow} from '@/shared/components';
-import {AppText, Button, Card, ConfirmDialog, Row, SubmitButton} from '@/shared/design-system';
+import {AppText, Button, Card, Row, SubmitButton} from '@/shared/design-system';
 import {useAction} from '@/shared/firebase';
 import type {Formatters} from '@/shared/formatting';
 import {useServices} from '@/shared/services';
 import {useMinimumText} from '../hooks/useMinimumText';
+import {CancelButton} from './CancelButton';
 import {DepartureStateBadge} from './DepartureBadges';
 import {DriverSheet} from './DriverChoice';
 import {SeatOccupancy} from './SeatOccupancy';
@@ -59,31 +60,19 @@ function ChangeDriverButton({shuttle}: {shuttle: Shuttle}): ReactElement {
 function CancelShuttleButton({shuttle, title}: {shuttle: Shuttle; title: string}): ReactElement {
   const {t} = useTranslation(['seats', 'common']);
   const {server} = useServices();
-  const [isOpen, setIsOpen] = useState(false);
-  const cancellation = useAction(() =>
-    server.call('cancelShuttle', {campusId: shuttle.campusId, departureId: shuttle.id}),
-  );
   return (
-    <>
-      <Button
-        isCompact
-        flex={2}
-        variant="secondaryDanger"
-        label={t('common:cancel')}
-        accessibilityLabel={t('admin.cancelShuttleLabel', {title})}
-        onPress={() => setIsOpen(true)}
-      />
-      <ConfirmDialog
-        isDestructive
-        isOpen={isOpen}
-        title={t('admin.cancelShuttleTitle')}
-        body={`${title}. ${t('admin.cancelShuttleBody')}`}
-        confirmLabel={t('admin.confirmCancel')}
-        dismissLabel={t('admin.keep')}
-        onConfirm={cancellation}
-        onClose={() => setIsOpen(false)}
-      />
-    </>
+    <CancelButton
+      flex={2}
+      label={t('common:cancel')}
+      accessibilityLabel={t('admin.cancelShuttleLabel', {title})}
+      title={t('admin.cancelShuttleTitle')}
+      body={`${title}. ${t('admin.cancelShuttleBody')}`}
+      confirmLabel={t('admin.confirmCancel')}
+      dismissLabel={t('admin.keep')}
+      sendCancellation={() =>
+        server.call('cancelShuttle', {campusId: shuttle.campusId, departureId: shuttle.id})
+      }
+    />
   );
 }
 

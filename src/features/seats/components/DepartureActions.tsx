@@ -3,11 +3,12 @@ import {useTranslation} from 'react-i18next';
 import type {Departure, SeatBooking} from '@domain/documents/seats';
 import {sumSeatFares} from '@domain/seatRules';
 import {SECOND_MS} from '@domain/time';
-import {Button, ConfirmDialog, SubmitButton} from '@/shared/design-system';
+import {ConfirmDialog, SubmitButton} from '@/shared/design-system';
 import {useAction} from '@/shared/firebase';
 import {useFormatters} from '@/shared/formatting';
 import {useNow, useServices} from '@/shared/services';
 import {useDeadlineText} from '../hooks/useDeadlineText';
+import {CancelButton} from './CancelButton';
 
 interface DepartureActionProps {
   departure: Departure;
@@ -90,26 +91,14 @@ export function CompleteButton({departure, heldBookings}: DepartureActionProps):
 export function CancelOfferButton({departureId}: {departureId: string}): ReactElement {
   const {t} = useTranslation('seats');
   const {server} = useServices();
-  const [isOpen, setIsOpen] = useState(false);
-  const cancellation = useAction(() => server.call('cancelIntercityOffer', {departureId}));
   return (
-    <>
-      <Button
-        isCompact
-        variant="secondaryDanger"
-        label={t('driver.cancel')}
-        onPress={() => setIsOpen(true)}
-      />
-      <ConfirmDialog
-        isDestructive
-        isOpen={isOpen}
-        title={t('driver.cancelTitle')}
-        body={t('driver.cancelBody')}
-        confirmLabel={t('driver.confirmCancel')}
-        dismissLabel={t('driver.keep')}
-        onConfirm={cancellation}
-        onClose={() => setIsOpen(false)}
-      />
-    </>
+    <CancelButton
+      label={t('driver.cancel')}
+      title={t('driver.cancelTitle')}
+      body={t('driver.cancelBody')}
+      confirmLabel={t('driver.confirmCancel')}
+      dismissLabel={t('driver.keep')}
+      sendCancellation={() => server.call('cancelIntercityOffer', {departureId})}
+    />
   );
 }

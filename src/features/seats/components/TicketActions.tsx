@@ -4,40 +4,29 @@ import type {SeatBooking} from '@domain/documents/seats';
 import type {MinorUnits} from '@domain/money';
 import {getFirstName} from '@domain/text';
 import {RatingSheet} from '@/shared/components';
-import {Button, ConfirmDialog} from '@/shared/design-system';
-import {useAction} from '@/shared/firebase';
+import {Button} from '@/shared/design-system';
 import {useFormatters} from '@/shared/formatting';
 import {useServices} from '@/shared/services';
+import {CancelButton} from './CancelButton';
 
 export function CancelTicketButton(props: {booking: SeatBooking; fee: MinorUnits}): ReactElement {
   const {booking, fee} = props;
   const {t} = useTranslation('seats');
   const {server} = useServices();
   const {formatAmount} = useFormatters();
-  const [isOpen, setIsOpen] = useState(false);
-  const cancellation = useAction(() =>
-    server.call('cancelSeatBooking', {bookingId: booking.id, expectedFee: fee}),
-  );
   const amounts = {fee: formatAmount(fee), refund: formatAmount(booking.fare.total - fee)};
   const refundText = t(fee > 0 ? 'ticket.cancelWithFee' : 'ticket.cancelFree', amounts);
   return (
-    <>
-      <Button
-        variant="secondaryDanger"
-        label={t('ticket.cancel')}
-        onPress={() => setIsOpen(true)}
-      />
-      <ConfirmDialog
-        isDestructive
-        isOpen={isOpen}
-        title={t('ticket.cancelTitle')}
-        body={booking.disputeId === null ? refundText : t('ticket.cancelDisputed')}
-        confirmLabel={t('ticket.confirmCancel')}
-        dismissLabel={t('ticket.keep')}
-        onConfirm={cancellation}
-        onClose={() => setIsOpen(false)}
-      />
-    </>
+    <CancelButton
+      label={t('ticket.cancel')}
+      title={t('ticket.cancelTitle')}
+      body={booking.disputeId === null ? refundText : t('ticket.cancelDisputed')}
+      confirmLabel={t('ticket.confirmCancel')}
+      dismissLabel={t('ticket.keep')}
+      sendCancellation={() =>
+        server.call('cancelSeatBooking', {bookingId: booking.id, expectedFee: fee})
+      }
+    />
   );
 }
 

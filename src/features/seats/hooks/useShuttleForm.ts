@@ -29,6 +29,8 @@ export interface ShuttleForm {
   maxSeats: number;
   price: PriceInput;
   errors: Partial<Record<'meetingPoint' | 'departAt' | 'driver' | 'price', string>>;
+  /** The seat counts depend on the vehicle, so the form cannot be saved until it has loaded. */
+  isVehicleLoading: boolean;
   hasUnsavedInput: boolean;
   saving: Action<[]>;
 }
@@ -95,6 +97,7 @@ export function useShuttleForm({campus, event, shuttle}: RouteParams['EditShuttl
     maxSeats,
     price,
     errors: {departAt: timeError, ...(isSubmitted && missingErrors)},
+    isVehicleLoading: driverId !== null && vehicle === undefined,
     hasUnsavedInput: draft !== initialDraft || isPriceChanged,
     saving,
   };

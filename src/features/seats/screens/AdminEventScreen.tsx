@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Campus} from '@domain/documents/campus';
 import {seatPaths, type CampusEvent} from '@domain/documents/seats';
@@ -8,46 +8,34 @@ import {
   Button,
   Card,
   CardsSkeleton,
-  ConfirmDialog,
   DetailRow,
   InlineNotice,
   ResourceView,
   Screen,
   SectionTitle,
 } from '@/shared/design-system';
-import {useAction, useDocument, useQuery} from '@/shared/firebase';
+import {useDocument, useQuery} from '@/shared/firebase';
 import {useFormatters} from '@/shared/formatting';
 import {useAppNavigation, type ScreenProps} from '@/shared/navigation';
 import {useServices} from '@/shared/services';
 import {AdminShuttleCard} from '../components/AdminShuttleCard';
+import {CancelButton} from '../components/CancelButton';
 import {PendingScreen} from '../components/PendingScreen';
 
 function CancelEventButton({event}: {event: CampusEvent}): ReactElement {
   const {t} = useTranslation('seats');
   const {server} = useServices();
-  const [isOpen, setIsOpen] = useState(false);
-  const cancellation = useAction(() =>
-    server.call('cancelEvent', {campusId: event.campusId, eventId: event.id}),
-  );
   return (
-    <>
-      <Button
-        isCompact
-        variant="secondaryDanger"
-        label={t('admin.cancelEvent')}
-        onPress={() => setIsOpen(true)}
-      />
-      <ConfirmDialog
-        isDestructive
-        isOpen={isOpen}
-        title={t('admin.cancelEventTitle', {title: event.title})}
-        body={t('admin.cancelEventBody')}
-        confirmLabel={t('admin.confirmCancel')}
-        dismissLabel={t('admin.keep')}
-        onConfirm={cancellation}
-        onClose={() => setIsOpen(false)}
-      />
-    </>
+    <CancelButton
+      label={t('admin.cancelEvent')}
+      title={t('admin.cancelEventTitle', {title: event.title})}
+      body={t('admin.cancelEventBody')}
+      confirmLabel={t('admin.confirmCancel')}
+      dismissLabel={t('admin.keep')}
+      sendCancellation={() =>
+        server.call('cancelEvent', {campusId: event.campusId, eventId: event.id})
+      }
+    />
   );
 }
 

@@ -28,6 +28,7 @@ export function EditShuttleScreen({route}: ScreenProps<'EditShuttle'>): ReactEle
     <SubmitButton
       label={t('admin.saveShuttle')}
       footnote={Object.values(errors).some(Boolean) ? t('checkFields') : undefined}
+      disabledReason={form.isVehicleLoading ? t('admin.loadingVehicle') : undefined}
       error={saving.error}
       isPending={saving.isPending}
       onPress={saving.run}

@@ -266,6 +266,7 @@ export const seatsStrings = {
     noShuttles: 'No shuttles yet. Add one so that people can book.',
     addShuttle: 'Add shuttle',
     editShuttle: 'Edit shuttle',
+    loadingVehicle: 'Checking how many seats the vehicle has.',
     saveShuttle: 'Save shuttle',
     confirmDriver: 'Confirm driver',
     changeDriver: 'Change driver',
