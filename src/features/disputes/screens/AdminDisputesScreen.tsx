@@ -2,7 +2,15 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Dispute} from '@domain/documents/dispute';
 import {queryDecidedDisputes, queryOpenDisputes} from '@domain/queries/disputes';
-import {Badge, Card, ErrorNotice, PagedList, Screen, SegmentedChoice} from '@/shared/design-system';
+import {
+  Badge,
+  Card,
+  Column,
+  ErrorNotice,
+  PagedList,
+  Screen,
+  SegmentedChoice,
+} from '@/shared/design-system';
 import {useQuery, useServerData} from '@/shared/firebase';
 import {useAppNavigation, type ScreenProps} from '@/shared/navigation';
 import {SubjectRow} from '../components/SubjectRow';
@@ -54,7 +62,7 @@ export function AdminDisputesScreen({route}: ScreenProps<'AdminDisputes'>): Reac
     ...disputes.data.filter(dispute => !isSafety(dispute)),
   ];
   const header = (
-    <>
+    <Column gap="md">
       <SegmentedChoice
         label={t('admin.filter')}
         choices={STATUSES.map(value => ({value, label: t(`admin.filters.${value}`)}))}
@@ -62,7 +70,7 @@ export function AdminDisputesScreen({route}: ScreenProps<'AdminDisputes'>): Reac
         onChange={setStatus}
       />
       {disputes.data && <ErrorNotice error={safety.error} />}
-    </>
+    </Column>
   );
   return (
     <Screen isFixed title={t('admin.title')}>
