@@ -22,9 +22,10 @@ export function isAmountInRange(amount: MinorUnits, {minimum, maximum}: AmountRa
   return amount >= minimum && amount <= maximum;
 }
 
-/** The smallest allowed top-up, in whole naira or cedis, that covers `shortfall`. */
+/** The smallest top-up in whole naira or cedis that covers `shortfall`, within the limits. */
 export function getCoveringTopup(shortfall: MinorUnits, currency: Currency): MinorUnits {
-  return Math.max(TOPUP_LIMITS[currency].minimum, Math.ceil(shortfall / 100) * 100);
+  const {minimum, maximum} = TOPUP_LIMITS[currency];
+  return Math.min(maximum, Math.max(minimum, Math.ceil(shortfall / 100) * 100));
 }
 
 export type AccountNumberFormat = 'nigerianBank' | 'ghanaianBank' | 'mobileMoney';

@@ -6,6 +6,7 @@ describe('getCoveringTopup', () => {
     [70_000, 70_000],
     [70_050, 70_100],
     [1_500, 10_000],
+    [60_000_000, 50_000_000],
   ])('a shortfall of %i kobo needs %i', (shortfall, expected) => {
     expect(getCoveringTopup(shortfall, 'NGN')).toBe(expected);
   });

@@ -54,7 +54,7 @@ export interface Topup extends GatewayPayment {
   checkoutUrl: string;
   failure: TopupFailure | null;
   chargeback: Chargeback | null;
-  /** The one correction that a top-up can get. */
+  /** The one correction that a top-up can get. It can be reversed once, wholly or in part. */
   correction: {amount: MinorUnits; isReversed: boolean} | null;
 }
 

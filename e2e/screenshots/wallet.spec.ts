@@ -44,7 +44,7 @@ test('wallet and history', async ({openPhone, backend}) => {
   await phone.press(/^Back$/);
   await phone.press('Online payment');
   await phone.expectText('Check payment');
-  await phone.capture('transaction', 'pendingTopup');
+  await phone.capture('transaction', 'pending-topup');
   await phone.press(/^Back$/);
   await phone.press('Filter by status');
   await phone.press('Failed', 'radio');
@@ -64,24 +64,24 @@ test('top-up', async ({openPhone, backend}) => {
   await phone.press('Top up');
   await phone.enterText('Amount', '50');
   await phone.press('Continue to pay');
-  await phone.capture('topUp', 'invalid');
+  await phone.capture('top-up', 'invalid');
   await phone.press('₦2,000', 'radio');
-  await phone.capture('topUp', 'default');
+  await phone.capture('top-up', 'default');
   await phone.press('Continue to pay');
   await phone.expectText('Secure checkout');
-  await phone.capture('topUp', 'checkout');
+  await phone.capture('top-up', 'checkout');
   await phone.press(/^Back$/);
   await phone.expectText('Waiting for your payment');
-  await phone.capture('topUp', 'pending');
+  await phone.capture('top-up', 'pending');
   await phone.press('Back to checkout');
   await pressInCheckout(phone, 'Decline');
   await phone.expectText('Try again, or use another way');
-  await phone.capture('topUp', 'failed');
+  await phone.capture('top-up', 'failed');
   await phone.press('Try again');
   await phone.press('Continue to pay');
   await pressInCheckout(phone, 'Pay ₦2,000');
   await phone.expectText('₦2,000 added');
-  await phone.capture('topUp', 'success');
+  await phone.capture('top-up', 'success');
 });
 
 test('withdrawal', async ({openPhone, backend}) => {
@@ -106,7 +106,7 @@ test('withdrawal', async ({openPhone, backend}) => {
   await phone.expectAccessible();
   await phone.press('Confirm');
   await phone.expectText('Your bank hasn’t confirmed yet');
-  await phone.capture('transaction', 'pendingWithdrawal');
+  await phone.capture('transaction', 'pending-withdrawal');
   await phone.press(/^Back$/);
   await phone.capture('wallet', 'driver');
   await phone.press(/^Withdraw$/);
@@ -136,10 +136,10 @@ test('balance request', async ({openPhone, backend}) => {
   const phone = await openWallet(openPhone, rider);
   await phone.press('Get your balance back');
   await phone.expectText('Request sent');
-  await phone.capture('balanceRequest', 'open');
+  await phone.capture('balance-request', 'open');
   await phone.press('Cancel request');
   await phone.expectText('Another account');
-  await phone.capture('balanceRequest', 'default');
+  await phone.capture('balance-request', 'default');
 });
 
 test('payments admin', async ({openPhone, backend}) => {
@@ -156,16 +156,16 @@ test('payments admin', async ({openPhone, backend}) => {
   await phone.press(/^Admin/);
   await phone.press(/^Payments/);
   await phone.expectText('₦5,000');
-  await phone.capture('adminPayments', 'requests');
+  await phone.capture('admin-payments', 'requests');
   await phone.press(/^Pay$/);
-  await phone.capture('adminPayments', 'pay');
+  await phone.capture('admin-payments', 'pay');
   await phone.press('Pay ₦5,000');
   await phone.expectText('No balance requests');
-  await phone.capture('adminPayments', 'empty');
+  await phone.capture('admin-payments', 'empty');
   await phone.press('Alerts', 'radio');
   await phone.expectText('Payment mismatch');
-  await phone.capture('adminPayments', 'alerts');
+  await phone.capture('admin-payments', 'alerts');
   await phone.expectAccessible();
   await phone.press('Mark as handled');
-  await phone.capture('adminPayments', 'handle');
+  await phone.capture('admin-payments', 'handle');
 });

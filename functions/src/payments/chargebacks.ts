@@ -9,7 +9,7 @@ import {describePaymentRow} from './paymentRows';
 /** Webhooks arrive in any order, so a state replaces only one that is earlier in this list. */
 const CHARGEBACK_STATES: Chargeback['state'][] = ['open', 'won', 'lost'];
 
-/** Posts or reverses a credited top-up's one correction, to match its chargeback. */
+/** Posts a credited top-up's one correction, or reverses the part that the operator did not lose. */
 export async function synchronizeCorrection(
   context: PaymentContext,
   topupId: string,
@@ -22,8 +22,9 @@ export async function synchronizeCorrection(
     return;
   }
   const row = describePaymentRow('topup', topup);
-  if (chargeback.state !== 'won' && correction === null) {
-    const {amount} = chargeback;
+  const chargedBackAmount = chargeback.state === 'won' ? 0 : chargeback.amount;
+  if (correction === null && chargedBackAmount > 0) {
+    const amount = chargedBackAmount;
     await postLedgerRow(transaction, topup.userId, {
       ...row,
       id: `${row.id}-correction`,
@@ -35,8 +36,8 @@ export async function synchronizeCorrection(
     });
     transaction.update(path, {correction: {amount, isReversed: false}});
     notifyPaymentOwner(context, topup, 'topupCorrected', amount);
-  } else if (chargeback.state === 'won' && correction?.isReversed === false) {
-    const {amount} = correction;
+  } else if (correction?.isReversed === false && chargedBackAmount < correction.amount) {
+    const amount = correction.amount - chargedBackAmount;
     await postLedgerRow(transaction, topup.userId, {
       ...row,
       id: `${row.id}-correction-reversal`,
@@ -45,7 +46,7 @@ export async function synchronizeCorrection(
       amount,
       availableChange: amount,
     });
-    transaction.update(path, {correction: {amount, isReversed: true}});
+    transaction.update(path, {correction: {...correction, isReversed: true}});
     notifyPaymentOwner(context, topup, 'topupRestored', amount);
     await flagCreditToDeletedAccount(transaction, {...topup, amount});
   }
@@ -61,13 +62,21 @@ export async function applyChargeback(
   const {transaction} = context;
   const topup = await transaction.getRequired(paymentPaths.topup(topupId));
   const previousState = topup.chargeback?.state;
+  const amount = Math.min(reportedAmount ?? topup.amount, topup.amount);
+  if (state === 'lost' && previousState === 'lost' && amount !== topup.chargeback?.amount) {
+    // A further refund gets no second correction, so only an admin can account for it.
+    await raisePaymentAlert(transaction, 'chargeback', {
+      ...topup,
+      id: `${topupId}-${amount}`,
+      amount,
+    });
+  }
   if (
     previousState &&
     CHARGEBACK_STATES.indexOf(state) <= CHARGEBACK_STATES.indexOf(previousState)
   ) {
     return;
   }
-  const amount = Math.min(reportedAmount ?? topup.amount, topup.amount);
   transaction.update(paymentPaths.topup(topupId), {chargeback: {state, amount}});
   await synchronizeCorrection(context, topupId);
   if (state !== 'won') {

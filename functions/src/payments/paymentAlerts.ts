@@ -1,4 +1,5 @@
 import type {CallableRequest} from '@domain/callables';
+import {DELETED_USER_NAME} from '@domain/documents/accountDeletion';
 import {paymentPaths, type PaymentAlert, type PaymentAlertKind} from '@domain/documents/payment';
 import {userPaths} from '@domain/documents/user';
 import {OyenkoError} from '@domain/errors';
@@ -85,7 +86,7 @@ export function closePaymentAlert(
       campusId,
       category: 'money',
       summary: 'Marked a payment alert as handled',
-      subject: user?.name ?? 'Deleted account',
+      subject: user?.name ?? DELETED_USER_NAME,
       subjectUserId: alert.userId,
       reason: note,
     });

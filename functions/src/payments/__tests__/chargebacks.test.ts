@@ -59,6 +59,27 @@ test('a partial refund takes back only its amount', async () => {
   expect(await getAvailable(rider)).toBe(150_000);
 });
 
+test('a chargeback that is lost in part returns the rest', async () => {
+  const {rider, gatewayRef} = await createPaidTopup();
+  await gateway.deliver(gateway.paystack.disputeCharge(gatewayRef));
+  const refund = gateway.paystack.refundCharge(gatewayRef, 50_000);
+
+  await gateway.deliver(refund);
+  await gateway.deliver(refund);
+
+  expect(await getAvailable(rider)).toBe(150_000);
+});
+
+test('a second refund of one top-up raises a second alert', async () => {
+  const {gatewayRef} = await createPaidTopup();
+  await gateway.deliver(gateway.paystack.refundCharge(gatewayRef, 50_000));
+  backend.advanceClock(1000);
+
+  await gateway.deliver(gateway.paystack.refundCharge(gatewayRef, 150_000));
+
+  expect(await getOpenAlerts()).toMatchObject([{amount: 50_000}, {amount: 150_000}]);
+});
+
 test('what the balance cannot cover becomes debt', async () => {
   const {driver} = await createIndebtedDriver();
 
