@@ -71,6 +71,7 @@ export function BalanceRequestForm({
     <SubmitButton
       label={t('balanceRequest.submit', {amount})}
       disabledReason={account === null ? t('account.required') : undefined}
+      footnote={t('account.recipient', {name: account?.accountName})}
       error={submit.error}
       isPending={submit.isPending}
       onPress={() => account && submit.run(account.id)}

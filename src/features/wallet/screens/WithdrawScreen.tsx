@@ -26,7 +26,7 @@ export function WithdrawScreen(): ReactElement {
           : t('withdrawal.confirmAmount', {amount: formatAmount(amount)})
       }
       disabledReason={amount === null ? t('withdrawal.amountRequired') : accountReason}
-      footnote={t('withdrawal.footnote')}
+      footnote={t('account.recipient', {name: account?.accountName})}
       error={submit.error}
       isPending={submit.isPending}
       onPress={() => account && amount !== null && submit.run(account.id, amount)}

@@ -166,6 +166,7 @@ export const walletStrings = {
       mobileMoney: 'Use the 10-digit number, like 055 123 4987.',
     },
     resolving: 'Checking the account name…',
+    recipient: 'To {{name}}. No fee.',
     checkName: 'Make sure this is the right person.',
     required: 'We need to find the account’s name first.',
   },
@@ -180,7 +181,6 @@ export const walletStrings = {
     amountRequired: 'Enter an amount you can withdraw.',
     confirm: 'Confirm',
     confirmAmount: 'Confirm · {{amount}}',
-    footnote: 'No fee. It usually arrives in minutes.',
   },
   balanceRequest: {
     title: 'Get your balance back',
