@@ -3,7 +3,7 @@ import {getReversibleAmount, type Hold, type LedgerReferenceType} from './docume
 import type {MinorUnits} from './money';
 import {DAY_MS, type EpochMs} from './time';
 
-export const REPORT_WINDOW_MS = 7 * DAY_MS;
+const REPORT_WINDOW_MS = 7 * DAY_MS;
 /** Per user and case. It also bounds how often a case can be reopened. */
 export const MAX_REPORTS_PER_USER = 3;
 export const MAX_DECISION_REASON_LENGTH = 500;

@@ -8,6 +8,8 @@ export const DELETED_USER_NAME = 'Deleted user';
 export interface AccountDeletion {
   /** The deleted user's uid. */
   id: string;
+  /** The erasure steps that have finished. The next run of the job continues after them. */
+  completedStepCount: number;
   createdAt: EpochMs;
 }
 

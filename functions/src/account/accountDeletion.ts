@@ -69,7 +69,11 @@ export function deleteOwnAccount(
       const message = `User ${userId} has deletion blockers: ${blockers.join(', ')}.`;
       throw new OyenkoError('accountDeletionBlocked', message, {blockers: blockers.join(',')});
     }
-    transaction.set(accountPaths.deletion(userId), {id: userId, createdAt: transaction.now});
+    transaction.set(accountPaths.deletion(userId), {
+      id: userId,
+      completedStepCount: 0,
+      createdAt: transaction.now,
+    });
     transaction.delete(userPaths.user(userId));
     transaction.delete(userPaths.vehicle(userId));
     transaction.delete(userPaths.adminGrant(userId));

@@ -1,6 +1,10 @@
 import type {Auth} from 'firebase-admin/auth';
 import {getCounterpartId} from '@domain/chatRules';
-import {accountPaths, DELETED_USER_NAME} from '@domain/documents/accountDeletion';
+import {
+  accountPaths,
+  DELETED_USER_NAME,
+  type AccountDeletion,
+} from '@domain/documents/accountDeletion';
 import {auditPaths} from '@domain/documents/audit';
 import {bookingPaths} from '@domain/documents/booking';
 import {disputePaths} from '@domain/documents/dispute';
@@ -77,26 +81,47 @@ async function eraseAuditNames(store: DocumentStore, userId: string): Promise<vo
   );
 }
 
-/** Each step is safe to repeat. The deletion record goes last, so a failed run is retried. */
-async function eraseAccount(dependencies: ServerDependencies, userId: string): Promise<void> {
+/** Each step is safe to repeat. Append new steps: a deletion in progress stores an index into them. */
+function listErasureSteps(
+  dependencies: ServerDependencies,
+  userId: string,
+): (() => Promise<void>)[] {
   const {store, auth} = dependencies;
-  await deleteAuthUser(auth, userId);
-  await deleteImagesOfUser(dependencies, userId);
-  await eraseTripIdentity(store, userId);
-  await eraseSeatIdentity(dependencies, userId);
-  // It finds its bookings through the chat memberships that the next step removes.
-  await deleteBookingNotifications(store, userId);
-  await eraseMessagesOfUser(dependencies, userId);
-  await eraseRatingComments(store, userId);
-  await eraseReports(store, userId);
-  await eraseAuditNames(store, userId);
-  await erasePaymentData(store, userId);
-  await store.firestore.recursiveDelete(store.firestore.doc(userPaths.user(userId)));
-  await store.delete(accountPaths.deletion(userId));
+  return [
+    () => deleteAuthUser(auth, userId),
+    () => deleteImagesOfUser(dependencies, userId),
+    () => eraseTripIdentity(store, userId),
+    () => eraseSeatIdentity(dependencies, userId),
+    // It finds its bookings through the chat memberships that the next step removes.
+    () => deleteBookingNotifications(store, userId),
+    () => eraseMessagesOfUser(dependencies, userId),
+    () => eraseRatingComments(store, userId),
+    () => eraseReports(store, userId),
+    () => eraseAuditNames(store, userId),
+    () => erasePaymentData(store, userId),
+    () => store.firestore.recursiveDelete(store.firestore.doc(userPaths.user(userId))),
+  ];
+}
+
+/** Stores its progress, because a long history can take more than one run's timeout to erase. */
+async function eraseAccount(
+  dependencies: ServerDependencies,
+  deletion: AccountDeletion,
+): Promise<void> {
+  const {store} = dependencies;
+  const path = accountPaths.deletion(deletion.id);
+  let {completedStepCount} = deletion;
+  for (const runStep of listErasureSteps(dependencies, deletion.id).slice(completedStepCount)) {
+    await runStep();
+    completedStepCount++;
+    // `set`, because an overlapping run may have deleted the document.
+    await store.set(path, {...deletion, completedStepCount});
+  }
+  await store.delete(path);
 }
 
 export function eraseDeletedAccounts(dependencies: ServerDependencies): Promise<void> {
-  return processMatches(dependencies.store, queryAccountDeletions(), ({id}) =>
-    eraseAccount(dependencies, id),
+  return processMatches(dependencies.store, queryAccountDeletions(), deletion =>
+    eraseAccount(dependencies, deletion),
   );
 }

@@ -1,11 +1,8 @@
-import {DELETED_USER_NAME} from '@domain/documents/accountDeletion';
 import {toTripReference, tripPaths, type Trip} from '@domain/documents/trip';
-import type {PartySummary} from '@domain/documents/user';
 import {queryTripsDrivenBy, queryTripsRequestedBy} from '@domain/queries/account';
 import type {DocumentStore} from '../core/DocumentStore';
 import {processMatches} from '../core/processMatches';
-
-const DELETED_PARTY: PartySummary = {name: DELETED_USER_NAME, rating: {starTotal: 0, count: 0}};
+import {anonymizeDriver, DELETED_PARTY} from '../users/deletedParties';
 
 async function eraseRequester(store: DocumentStore, trip: Trip): Promise<void> {
   await store.update(tripPaths.trip(toTripReference(trip)), {
@@ -17,7 +14,7 @@ async function eraseRequester(store: DocumentStore, trip: Trip): Promise<void> {
 
 function eraseDriver(store: DocumentStore, trip: Trip): Promise<void> {
   return store.update(tripPaths.trip(toTripReference(trip)), {
-    driver: trip.driver && {...DELETED_PARTY, vehicle: {...trip.driver.vehicle, plate: ''}},
+    driver: anonymizeDriver(trip.driver),
     ...(trip.kind === 'delivery' && {pickupImageId: null, handoverImageId: null}),
   });
 }

@@ -16,7 +16,7 @@ import {assertInCampus, writeAuditEntry} from '../audit/auditLog';
 import type {ServerDependencies} from '../core/dependencies';
 import type {Caller} from '../core/serverModule';
 import type {StoreTransaction} from '../core/StoreTransaction';
-import {setImageViewers} from '../images/imageAccess';
+import {addImageViewer} from '../images/imageAccess';
 import {loadDisputeSubject, type LoadedSubject} from './disputeSubjects';
 
 const MAX_MESSAGES_PER_CONVERSATION = 200;
@@ -49,8 +49,8 @@ async function grantImageAccess(
   adminId: string,
 ): Promise<void> {
   const image = await transaction.get(imagePaths.image(imageId));
-  if (image?.ownerId === ownerId && !image.viewerIds.includes(adminId)) {
-    setImageViewers(transaction, imageId, [...image.viewerIds, adminId]);
+  if (image?.ownerId === ownerId) {
+    await addImageViewer(transaction, imageId, adminId);
   }
 }
 

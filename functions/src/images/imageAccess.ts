@@ -29,14 +29,6 @@ export async function attachImage(
   });
 }
 
-export function setImageViewers(
-  transaction: StoreTransaction,
-  imageId: string,
-  viewerIds: string[],
-): void {
-  transaction.update(imagePaths.image(imageId), {viewerIds});
-}
-
 /** Other viewers stay, because one photo can be attached to several bookings. */
 export async function addImageViewer(
   transaction: StoreTransaction,

@@ -86,6 +86,18 @@ test('the next run completes an erasure that failed halfway', async () => {
   expect(await findDocuments(SENDER_IDENTITY)).toEqual([]);
 });
 
+test('the next run skips the steps that have finished', async () => {
+  const sender = await arrangeSenderHistory();
+  await backend.call(sender, 'deleteOwnAccount', {});
+  jest.spyOn(backend.store, 'update').mockRejectedValueOnce(new Error('Firestore is unavailable.'));
+  await expect(backend.runJob('eraseDeletedAccounts')).rejects.toThrow();
+  const getAuthUsers = jest.spyOn(backend.dependencies.auth, 'getUsers');
+
+  await backend.runJob('eraseDeletedAccounts');
+
+  expect(getAuthUsers).not.toHaveBeenCalled();
+});
+
 test('erases a driver’s name and plate from completed and abandoned rides', async () => {
   const rider = await backend.createRider();
   const driver = await backend.createDriver({name: 'Yusuf Quadri', vehicle: {plate: 'EKY-901ZZ'}});
