@@ -5,10 +5,10 @@ import {ChooseRouteScreen} from './screens/ChooseRouteScreen';
 export {BookingFooter} from './components/BookingFooter';
 export {PaymentChoice} from './components/PaymentChoice';
 export {RouteUnavailable} from './components/RouteUnavailable';
-export {useBookedTripOpener} from './hooks/useBookedTripOpener';
 export {useDriverAvailability} from './hooks/useDriverAvailability';
 export {usePaymentChoice} from './hooks/usePaymentChoice';
 export {findRouteDetails, useRouteDetails, type RouteDetails} from './hooks/useRouteDetails';
+export {useTripBooking} from './hooks/useTripBooking';
 
 export const bookingScreens: FeatureScreens = {
   ChooseRoute: ChooseRouteScreen,

@@ -1,3 +1,4 @@
 export {LandmarkField} from './components/LandmarkField';
 export {LandmarkList} from './components/LandmarkList';
-export {findNearbyLandmark, searchLandmarks, toLandmarkPins} from './landmarkSelection';
+export {NoLandmarksState} from './components/NoLandmarksState';
+export {findNearbyLandmark, isNearby, searchLandmarks, toLandmarkPins} from './landmarkSelection';

@@ -34,6 +34,10 @@ export function searchLandmarks(landmarks: Landmark[], text: string): Landmark[]
     .map(({landmark}) => landmark);
 }
 
+export function isNearby(first: LatLng, second: LatLng): boolean {
+  return getGreatCircleKm(first, second) <= NEARBY_LIMIT_KM;
+}
+
 /** The nearest landmark, or undefined when the position is unknown or off campus. */
 export function findNearbyLandmark(
   landmarks: Landmark[],
@@ -43,7 +47,7 @@ export function findNearbyLandmark(
     return undefined;
   }
   const nearest = findNearest(landmarks, position);
-  return nearest && getGreatCircleKm(nearest, position) <= NEARBY_LIMIT_KM ? nearest : undefined;
+  return nearest && isNearby(nearest, position) ? nearest : undefined;
 }
 
 /** Popular landmarks come first, so they keep their pin where pins would overlap. */

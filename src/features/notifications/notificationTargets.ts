@@ -3,7 +3,7 @@ import type {UserAccount} from '@domain/documents/user';
 import type {IconName, Tone} from '@/shared/design-system';
 import type {RouteParams} from '@/shared/navigation';
 
-export type TargetRoute = {
+type TargetRoute = {
   [Name in keyof RouteParams]: {name: Name; params: RouteParams[Name]};
 }[keyof RouteParams];
 

@@ -1,1 +1,2 @@
+export {SharedLinkNotice} from './components/SharedLinkNotice';
 export {ShareTripSheet} from './components/ShareTripSheet';

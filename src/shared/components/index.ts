@@ -3,6 +3,8 @@ export {CampusField, CampusSheet} from './CampusField';
 export {DateTimeField} from './DateTimeField';
 export {FareBreakdown} from './FareBreakdown';
 export {PartyRow, PlateTag, VEHICLE_ICONS} from './PartyRow';
+export {PendingScreen} from './PendingScreen';
 export {PinCard} from './PinCard';
 export {RatingSheet} from './RatingSheet';
+export {REFERENCE_TILES} from './referenceTiles';
 export {EndpointDot, RouteSummary} from './RouteSummary';

@@ -1,7 +1,7 @@
 import type {EpochMs} from '@domain/time';
 import type {LocalStore, StoredKey} from './LocalStore';
 
-export interface CachedSnapshot<T> {
+interface CachedSnapshot<T> {
   data: T;
   syncedAt: EpochMs;
 }

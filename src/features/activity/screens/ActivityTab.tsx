@@ -3,16 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {BOOKING_TYPES, type BookingType} from '@domain/documents/booking';
 import {queryActivity} from '@domain/queries/trips';
 import {useAccount} from '@/shared/account';
+import {REFERENCE_TILES} from '@/shared/components';
 import {CardsSkeleton, ChipGroup, PagedList, Screen} from '@/shared/design-system';
 import {useQuery} from '@/shared/firebase';
 import {useAppNavigation} from '@/shared/navigation';
 import {ActivityRow} from '../components/ActivityRow';
-
-const EMPTY_STYLES = {
-  ride: {icon: 'rickshaw', tone: 'green'},
-  delivery: {icon: 'package-variant-closed', tone: 'orange'},
-  seat: {icon: 'bus-side', tone: 'blue'},
-} as const;
 
 export function ActivityTab(): ReactElement {
   const {t} = useTranslation(['activity', 'common']);
@@ -39,7 +34,7 @@ export function ActivityTab(): ReactElement {
           />
         }
         empty={{
-          ...EMPTY_STYLES[kind],
+          ...REFERENCE_TILES[kind],
           title: t(`empty.${kind}.title`),
           body: t(`empty.${kind}.body`),
           action: {

@@ -1,7 +1,9 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {campusPaths} from '@domain/documents/campus';
 import {userPaths} from '@domain/documents/user';
-import {FakeDevice} from '../../../../dev/appFakes/FakeDevice';
+import {DEFAULT_POSITION, FakeDevice} from '../../../../dev/appFakes/FakeDevice';
+import {createEmptyCampus} from '../../../../dev/testing/emptyCampus';
+import {loseNextReply} from '../../../../dev/testing/screens/lostReply';
 import {
   backend,
   enterText,
@@ -112,4 +114,38 @@ test('offline after a restart, the picker works and booking is disabled', async 
 
   expect(await screen.findByRole('button', {name: 'Book Shared · ₦360'})).toBeDisabled();
   expect(screen.getByText('You need a connection to do this.')).toBeOnTheScreen();
+});
+
+test('a booking whose reply is lost opens its ride', async () => {
+  await renderApp(await backend.createRider());
+  await chooseScienceFromNewHall();
+  loseNextReply('requestRide');
+
+  await press('Book Shared · ₦360');
+
+  expect(await screen.findByText('Finding your driver')).toBeOnTheScreen();
+});
+
+test('a position that arrives during a pickup search leaves the search on the pickup', async () => {
+  const device = new FakeDevice();
+  device.coordinates.set(null);
+  const {dependencies} = await renderApp(await backend.createRider(), device);
+  let reportPosition;
+  await screen.findByText('Popular on campus');
+  dependencies.location.getPosition = () => new Promise(resolve => (reportPosition = resolve));
+  await press(/Where to/);
+  await enterText('Pickup', 'main g');
+
+  await act(async () => reportPosition(DEFAULT_POSITION));
+
+  expect(screen.getByLabelText('Pickup')).toHaveDisplayValue('main g');
+});
+
+test('the picker says so when the campus has no landmarks', async () => {
+  const campus = await createEmptyCampus(backend);
+  await renderApp(await backend.createRider({campusId: campus.id}));
+
+  await press(/Where to/);
+
+  expect(await screen.findByRole('heading', {name: 'No landmarks yet'})).toBeOnTheScreen();
 });

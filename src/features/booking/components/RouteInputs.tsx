@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EndpointDot} from '@/shared/components';
 import {
@@ -29,6 +29,13 @@ export function RouteInputs(props: RouteInputsProps): ReactElement {
   const {draft, searchText, onSearchTextChange, onSubmitSearch} = props;
   const {t} = useTranslation('booking');
   const styles = useStyles();
+  const [tappedEnd, setTappedEnd] = useState<Endpoint | null>(null);
+
+  function changeSearchText(text: string): void {
+    // A position that arrives during the search would otherwise move it to the other end.
+    draft.setActiveEnd(draft.activeEnd);
+    onSearchTextChange(text);
+  }
 
   function renderEnd(endpoint: Endpoint): ReactElement {
     const label = t(`route.label.${endpoint}`);
@@ -44,9 +51,10 @@ export function RouteInputs(props: RouteInputsProps): ReactElement {
           placeholder={text}
           leading={<EndpointDot endpoint={endpoint} />}
           autoCorrect={false}
+          autoFocus={endpoint === tappedEnd}
           returnKeyType="search"
           value={searchText}
-          onChangeText={onSearchTextChange}
+          onChangeText={changeSearchText}
           onSubmitEditing={onSubmitSearch}
         />
       );
@@ -58,6 +66,7 @@ export function RouteInputs(props: RouteInputsProps): ReactElement {
         style={styles.inactiveEnd}
         onPress={() => {
           onSearchTextChange('');
+          setTappedEnd(endpoint);
           draft.setActiveEnd(endpoint);
         }}>
         <EndpointDot endpoint={endpoint} />

@@ -3,11 +3,11 @@ import type {RideType} from '@domain/documents/trip';
 import type {RideChoice} from '@domain/documents/user';
 import {calculateRideFare, type Fare} from '@domain/fares';
 import {useAccount} from '@/shared/account';
-import {useAction, useRequestId, type Action} from '@/shared/firebase';
+import type {Action} from '@/shared/firebase';
 import {useServices} from '@/shared/services';
-import {useBookedTripOpener} from './useBookedTripOpener';
 import {usePaymentChoice, type PaymentSelection} from './usePaymentChoice';
 import type {RouteDetails} from './useRouteDetails';
+import {useTripBooking} from './useTripBooking';
 
 export interface RideBooking {
   type: RideType;
@@ -25,9 +25,7 @@ export function useRideBooking(
   initialChoice: Partial<RideChoice>,
 ): RideBooking {
   const {server} = useServices();
-  const openBookedTrip = useBookedTripOpener();
   const [lastRide] = useAccount().user.recentRides;
-  const [tripId] = useRequestId();
   const [type, setType] = useState(initialChoice.type ?? lastRide?.type ?? 'shared');
   const [seats, setSeats] = useState(initialChoice.seats ?? 1);
   const payment = usePaymentChoice(initialChoice.paymentMethod);
@@ -35,8 +33,8 @@ export function useRideBooking(
     shared: calculateRideFare({distanceKm, type: 'shared', seats}, payment.terms),
     charter: calculateRideFare({distanceKm, type: 'charter', seats}, payment.terms),
   };
-  const booking = useAction(async () => {
-    const trip = await server.call('requestRide', {
+  const booking = useTripBooking(tripId =>
+    server.call('requestRide', {
       tripId,
       pickupId: pickup.id,
       dropoffId: dropoff.id,
@@ -44,8 +42,7 @@ export function useRideBooking(
       seats,
       paymentMethod: payment.terms.paymentMethod,
       expectedTotal: fares[type].total,
-    });
-    openBookedTrip(trip);
-  });
+    }),
+  );
   return {type, setType, seats, setSeats, payment, fares, booking};
 }

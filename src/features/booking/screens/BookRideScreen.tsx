@@ -29,7 +29,6 @@ function RideForm({route, initialChoice}: RideFormProps): ReactElement {
   const {user, campus} = useAccount();
   const ride = useRideBooking(route, initialChoice);
   const fare = ride.fares[ride.type];
-  // This also catches a booking that succeeded although its reply was lost.
   const activeRide = user.activeTrips.find(({kind}) => kind === 'ride');
 
   const footer =

@@ -2,7 +2,12 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import type {Landmark} from '@domain/documents/campus';
-import {LandmarkList, searchLandmarks, toLandmarkPins} from '@/features/landmarks';
+import {
+  LandmarkList,
+  NoLandmarksState,
+  searchLandmarks,
+  toLandmarkPins,
+} from '@/features/landmarks';
 import {useAccount, useLandmarks} from '@/shared/account';
 import {Button, Column, IconButton, PendingState, Screen, space} from '@/shared/design-system';
 import {CampusMap} from '@/shared/map';
@@ -69,6 +74,16 @@ export function ChooseRouteScreen({
           ]}
         />
       </Column>
+    );
+  }
+
+  if (resource.data?.length === 0) {
+    return (
+      <Screen isPlain title={t(`route.title.${params.kind}`)}>
+        <NoLandmarksState
+          action={{label: t('route.leave'), variant: 'secondary', onPress: navigation.goBack}}
+        />
+      </Screen>
     );
   }
 

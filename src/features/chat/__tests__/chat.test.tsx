@@ -1,4 +1,4 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {chatPaths} from '@domain/documents/chat';
 import {createImagePick} from '../../../../dev/seed/images';
 import {createConversation, getMessageTexts} from '../../../../dev/testing/chat';
@@ -111,4 +111,15 @@ test('signing out clears the outbox and the cached conversation', async () => {
   await waitFor(() =>
     expect([...app.storedValues.keys()].filter(key => !key.startsWith('v1:device:'))).toEqual([]),
   );
+});
+
+test('text typed while a message is being saved stays in the composer', async () => {
+  await renderChat();
+  await enterText('Message', 'At the gate');
+
+  fireEvent.press(screen.getByRole('button', {name: 'Send message'}));
+  fireEvent.changeText(screen.getByLabelText('Message'), 'At the gate Blue shirt');
+
+  await waitUntilSent();
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Blue shirt');
 });

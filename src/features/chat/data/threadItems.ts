@@ -2,7 +2,7 @@ import type {Message, MessageContent} from '@domain/documents/chat';
 import {getStartOfDay, MINUTE_MS, type EpochMs, type TimeZone} from '@domain/time';
 import type {OutboxEntry} from './MessageOutbox';
 
-export interface ThreadMessage {
+interface ThreadMessage {
   id: string;
   content: MessageContent;
   sentAt: EpochMs;

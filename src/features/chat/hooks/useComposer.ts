@@ -7,7 +7,7 @@ import {useServices} from '@/shared/services';
 import {useOutbox} from '../ChatProvider';
 import {useDraft} from './useDraft';
 
-export interface ComposerState {
+interface ComposerState {
   draft: string;
   changeDraft(text: string): void;
   /** A picked photo that the next send includes. */
@@ -40,14 +40,14 @@ function useTypingReport(conversationId: string, messageId: string): () => void 
 export function useComposer(conversationId: string): ComposerState {
   const {firestore} = useDependencies().firebase;
   const outbox = useOutbox();
-  const [draft, setDraft] = useDraft(conversationId);
+  const [draft, updateDraft] = useDraft(conversationId);
   const [image, setImage] = useState<PickedImage | null>(null);
   const [messageId, renewMessageId] = useRequestId();
   const reportTyping = useTypingReport(conversationId, messageId);
   const body = draft.trim();
 
   function changeDraft(text: string): void {
-    setDraft(text);
+    updateDraft(() => text);
     if (text.trim() !== '') {
       reportTyping();
     }
@@ -62,7 +62,8 @@ export function useComposer(conversationId: string): ComposerState {
     }
     if (body !== '') {
       await outbox.enqueue({id: messageId, conversationId, content: {kind: 'text', body}});
-      setDraft('');
+      // The user can have typed more while the outbox was saving.
+      updateDraft(text => (text.startsWith(draft) ? text.slice(draft.length).trimStart() : text));
       renewMessageId();
     }
   });

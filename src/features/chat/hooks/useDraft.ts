@@ -1,3 +1,4 @@
+import {useServices} from '@/shared/services';
 import type {StoredKey} from '@/shared/storage/LocalStore';
 import {useStoredValue} from '@/shared/storage/useStoredValue';
 
@@ -10,11 +11,15 @@ const DRAFTS_KEY: StoredKey<Record<string, string>> = {
 /** The unsent text of a conversation. It survives leaving the screen and a restart. */
 export function useDraft(
   conversationId: string,
-): [draft: string, setDraft: (text: string) => void] {
+): [draft: string, updateDraft: (getText: (currentText: string) => string) => void] {
+  const {localStore} = useServices();
   const [drafts, setDrafts] = useStoredValue(DRAFTS_KEY);
-  const {[conversationId]: draft = '', ...otherDrafts} = drafts;
-  return [
-    draft,
-    text => setDrafts(text === '' ? otherDrafts : {...otherDrafts, [conversationId]: text}),
-  ];
+
+  function updateDraft(getText: (currentText: string) => string): void {
+    const {[conversationId]: currentText = '', ...otherDrafts} = localStore.get(DRAFTS_KEY);
+    const text = getText(currentText);
+    setDrafts(text === '' ? otherDrafts : {...otherDrafts, [conversationId]: text});
+  }
+
+  return [drafts[conversationId] ?? '', updateDraft];
 }

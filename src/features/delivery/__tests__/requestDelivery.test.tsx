@@ -157,3 +157,27 @@ test('shares the delivery PIN without a link while offline', async () => {
   await waitFor(() => expect(app.device.sharedTexts).toHaveLength(1));
   expect(app.device.sharedTexts[0]).toContain(`Your PIN is ${handover}.`);
 });
+
+test('can stop the tracking link while the parcel is coming back', async () => {
+  const {sender, trip} = await backend.createDelivery('in_progress');
+  await backend.call(sender, 'createTrackingLink', trip);
+  await backend.store.update(tripPaths.trip(trip), {returnStartedAt: Date.now()});
+  await renderApp(sender);
+  await press('Your delivery: Your parcel is coming back');
+
+  await press('Stop sharing');
+
+  await screen.findByText(/Sharing stopped/);
+  expect(await backend.call(sender, 'getTrackingLink', trip)).toEqual({url: null});
+});
+
+test('shows the cash paid at pickup when the delivery is cancelled afterwards', async () => {
+  const {sender, trip} = await backend.createDelivery('in_progress', {paymentMethod: 'cash'});
+  await renderApp(sender);
+  await press(/^Your delivery/);
+
+  await backend.store.update(tripPaths.trip(trip), {deadlineAt: Date.now()});
+
+  await screen.findByText('Delivery cancelled');
+  expect(screen.getByText('Cash at pickup')).toBeOnTheScreen();
+});

@@ -1,13 +1,13 @@
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Urgency} from '@domain/documents/trip';
 import {calculateDeliveryFare, type Fare} from '@domain/fares';
 import {TEXT_LIMITS} from '@domain/text';
 import {MAX_ACTIVE_TRIPS} from '@domain/tripRules';
-import {useBookedTripOpener, usePaymentChoice, type RouteDetails} from '@/features/booking';
+import {usePaymentChoice, useTripBooking, type RouteDetails} from '@/features/booking';
 import {useImageUpload, type ImageUpload} from '@/features/images';
 import {useAccount} from '@/shared/account';
-import {useAction, useRequestId, type Action} from '@/shared/firebase';
+import type {Action} from '@/shared/firebase';
 import type {RouteParams} from '@/shared/navigation';
 import {useServices} from '@/shared/services';
 import {useParcelText, type ParcelText} from './useParcelText';
@@ -43,9 +43,7 @@ export function useDeliveryBooking(
 ): DeliveryBooking {
   const {t} = useTranslation(['delivery', 'errors']);
   const {server} = useServices();
-  const openBookedTrip = useBookedTripOpener();
   const activeDeliveries = useAccount().user.activeTrips.filter(({kind}) => kind === 'delivery');
-  const [tripId] = useRequestId();
   const recipient = useParcelText('recipient', TEXT_LIMITS.name, initialParcel.recipientName);
   const description = useParcelText(
     'description',
@@ -66,8 +64,8 @@ export function useDeliveryBooking(
     return invalidField === undefined;
   }
 
-  const booking = useAction(async () => {
-    const trip = await server.call('requestDelivery', {
+  const booking = useTripBooking(tripId =>
+    server.call('requestDelivery', {
       tripId,
       pickupId: pickup.id,
       dropoffId: dropoff.id,
@@ -77,18 +75,8 @@ export function useDeliveryBooking(
       urgency,
       paymentMethod: payment.terms.paymentMethod,
       expectedTotal: fares[urgency].total,
-    });
-    openBookedTrip(trip);
-  });
-
-  // The account's listener reveals a booking that succeeded although its reply was lost.
-  const bookedTrip = booking.error && activeDeliveries.find(trip => trip.tripId === tripId);
-  useEffect(() => {
-    if (bookedTrip) {
-      booking.clearError();
-      openBookedTrip(bookedTrip);
-    }
-  });
+    }),
+  );
 
   const isAtDeliveryLimit = activeDeliveries.length >= MAX_ACTIVE_TRIPS.delivery;
 

@@ -5,45 +5,42 @@ import {useDriverAvailability} from '@/features/booking';
 import {useAccount} from '@/shared/account';
 import {
   AppText,
-  Badge,
+  Column,
   createThemedStyles,
   Icon,
   radii,
   space,
   Touchable,
 } from '@/shared/design-system';
-import {useAppNavigation} from '@/shared/navigation';
 
-export function WhereToButton(): ReactElement {
+export function WhereToButton({onPress}: {onPress: () => void}): ReactElement {
   const {t} = useTranslation('home');
   const styles = useStyles();
-  const navigation = useAppNavigation();
   const {user} = useAccount();
   const count = useDriverAvailability(null)?.driverCount;
   return (
-    <Touchable
-      onPress={() => navigation.navigate('ChooseRoute', {kind: 'ride'})}
-      style={styles.button}>
+    <Touchable onPress={onPress} style={styles.button}>
       <Icon name="magnify" size={26} />
-      <AppText fill variant="cardTitle" numberOfLines={2}>
-        {t('whereTo', {name: getFirstName(user.name)})}
-      </AppText>
-      {count !== undefined && (
-        <Badge
-          tone={count > 0 ? 'green' : 'neutral'}
-          label={count > 0 ? t('driversOnline', {count}) : t('noDrivers')}
-        />
-      )}
+      <Column fill>
+        <AppText variant="cardTitle" numberOfLines={1}>
+          {t('whereTo', {name: getFirstName(user.name)})}
+        </AppText>
+        {count !== undefined && (
+          <AppText variant="caption" color={count > 0 ? 'green' : 'body'}>
+            {count > 0 ? t('driversOnline', {count}) : t('noDrivers')}
+          </AppText>
+        )}
+      </Column>
     </Touchable>
   );
 }
 
 const useStyles = createThemedStyles(palette => ({
   button: {
-    minHeight: 56,
+    minHeight: 58,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.sm,
+    gap: space.md,
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
     borderRadius: radii.card,

@@ -10,6 +10,7 @@ import {useFormatters} from '@/shared/formatting';
 import {useServices} from '@/shared/services';
 import {searchLandmarks} from '../landmarkSelection';
 import {LandmarkRow} from './LandmarkRow';
+import {NoLandmarksState} from './NoLandmarksState';
 
 type Filter = 'popular' | 'favourites' | 'all' | LandmarkCategory;
 
@@ -65,6 +66,9 @@ export function LandmarkList({
   ];
   const isSearching = searchText.trim() !== '';
   const emptyKey = !isSearching && filter === 'favourites' ? 'noFavourites' : 'noMatch';
+  if (landmarks.length === 0) {
+    return <NoLandmarksState />;
+  }
 
   return (
     <Column fill>

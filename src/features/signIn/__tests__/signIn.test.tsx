@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {userPaths} from '@domain/documents/user';
 import {
   backend,
@@ -64,4 +64,27 @@ test('the session survives a restart without a connection', async () => {
   await app.restart();
 
   expect(await screen.findByRole('tab', {name: 'Home'})).toBeOnTheScreen();
+});
+
+test('a restart while the user reads the code returns to the code screen', async () => {
+  const app = await renderApp(null);
+  const code = await requestEmailCode();
+
+  await app.restart();
+  await enterText('6-digit code', code);
+
+  expect(await screen.findByText('Set up your account')).toBeOnTheScreen();
+});
+
+test('offers Retry when the server has not answered after 15 s', async () => {
+  await renderApp(null);
+  await enterText('Phone number', '0802 123 4567');
+  jest.spyOn(globalThis, 'fetch').mockReturnValueOnce(new Promise(() => undefined));
+  jest.useFakeTimers({doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate']});
+  await press('Send code');
+
+  await act(() => jest.advanceTimersByTimeAsync(15_000));
+  jest.useRealTimers();
+
+  expect(screen.getByRole('button', {name: 'Retry · Send code'})).toBeEnabled();
 });

@@ -18,7 +18,13 @@ import {useAction, useRequestId} from '@/shared/firebase';
 import {formatMinutesAndSeconds} from '@/shared/formatting';
 import {useErrorText} from '@/shared/i18n/useErrorText';
 import {useNow, useServices} from '@/shared/services';
+import {usePendingSignInStorage} from '../pendingSignIn';
 import type {SignInRoutes} from '../signInRoutes';
+
+/** `+2348021234567` → `+234 802 123 4567`. An e-mail address is returned unchanged. */
+function formatAddress(address: string): string {
+  return address.replace(/^(\+\d{3})(\d+)(\d{3})(\d{4})$/, '$1 $2 $3 $4');
+}
 
 export function EnterCodeScreen({
   route: {params},
@@ -31,10 +37,12 @@ export function EnterCodeScreen({
   const [requestId] = useRequestId();
   const [code, setCode] = useState('');
   const [resendAt, setResendAt] = useState(params.resendAt);
+  const clearPendingSignIn = usePendingSignInStorage({destination, resendAt});
 
   const signIn = useAction(async (digits: string) => {
     const {token} = await server.call('verifySignInCode', {destination, code: digits, requestId});
     await signInWithCustomToken(auth, token);
+    clearPendingSignIn();
   });
   const resend = useAction(async () => {
     setResendAt((await server.call('requestSignInCode', {destination})).resendAt);
@@ -64,7 +72,7 @@ export function EnterCodeScreen({
   const time = formatMinutesAndSeconds(resendAt - now);
   return (
     <Screen isPlain title={t('code.title')} footer={footer}>
-      <AppText>{t('code.sentTo', {address: destination.address})}</AppText>
+      <AppText>{t('code.sentTo', {address: formatAddress(destination.address)})}</AppText>
       <DigitsField
         isOneTimeCode
         isLabelHidden

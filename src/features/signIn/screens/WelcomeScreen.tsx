@@ -20,6 +20,7 @@ import {useErrorText} from '@/shared/i18n/useErrorText';
 import {useServices} from '@/shared/services';
 import {CountryCodeButton} from '../components/CountryCodeButton';
 import {WelcomeHero} from '../components/WelcomeHero';
+import {usePendingSignInResumption} from '../pendingSignIn';
 import type {SignInRoutes} from '../signInRoutes';
 
 const CHANNELS = ['phone', 'email'] as const;
@@ -34,6 +35,7 @@ export function WelcomeScreen({
   const [countryCode, setCountryCode] = useState<CountryCode>('NG');
   const [addresses, setAddresses] = useState({phone: '', email: ''});
   const isPhone = channel === 'phone';
+  usePendingSignInResumption();
 
   const sendCode = useAction(async () => {
     const destination = {channel, countryCode, address: addresses[channel]};

@@ -1,31 +1,24 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {toTripReference, tripPaths, type Trip} from '@domain/documents/trip';
 import {getFirstName} from '@domain/text';
 import {useDependencies} from '@/di';
-import {useAction, useDocument, useServerData, type Action} from '@/shared/firebase';
-import {useServices} from '@/shared/services';
+import {useAction, useDocument, type Action} from '@/shared/firebase';
+import {useTrackingLink, type TrackingLinkState} from './useTrackingLink';
 
-export interface TripSharing {
-  linkStatus: 'none' | 'shared' | 'stopped';
+export interface TripSharing extends Pick<TrackingLinkState, 'linkStatus' | 'stopSharing'> {
   /** False while a delivery's PIN has not loaded. */
   isMessageReady: boolean;
   shareLink: Action<[]>;
   /** For a sender without data, who can still send an SMS. */
   sharePinOnly: Action<[]>;
-  stopSharing: Action<[]>;
 }
 
-/** It asks the server for the current link only while `isEnabled`. */
 export function useTripSharing(trip: Trip, isEnabled: boolean): TripSharing {
   const {t} = useTranslation('tracking');
   const {system} = useDependencies();
-  const {server} = useServices();
-  const reference = toTripReference(trip);
-  const existingLink = useServerData('getTrackingLink', isEnabled ? reference : null);
-  const pinsPath = trip.kind === 'delivery' ? tripPaths.pins(reference) : null;
+  const {linkStatus, createLink, stopSharing} = useTrackingLink(trip, isEnabled);
+  const pinsPath = trip.kind === 'delivery' ? tripPaths.pins(toTripReference(trip)) : null;
   const pin = useDocument(pinsPath, {isCached: true}).data?.handover;
-  const [changedStatus, setChangedStatus] = useState<'shared' | 'stopped' | null>(null);
 
   function composeMessage(url: string | null): string {
     const dropoff = trip.dropoff.name;
@@ -36,19 +29,11 @@ export function useTripSharing(trip: Trip, isEnabled: boolean): TripSharing {
     return url === null ? text : `${text}\n\n${t('message.parcelLink', {url})}`;
   }
 
-  const shareLink = useAction(async () => {
-    const {url} = await server.call('createTrackingLink', reference);
-    setChangedStatus('shared');
-    await system.shareText(composeMessage(url));
-  });
+  const shareLink = useAction(async () => system.shareText(composeMessage(await createLink())));
   const sharePinOnly = useAction(() => system.shareText(composeMessage(null)));
-  const stopSharing = useAction(async () => {
-    await server.call('revokeTrackingLink', reference);
-    setChangedStatus('stopped');
-  });
 
   return {
-    linkStatus: changedStatus ?? (existingLink.data?.url ? 'shared' : 'none'),
+    linkStatus,
     isMessageReady: trip.kind === 'ride' || !!pin,
     shareLink,
     sharePinOnly,

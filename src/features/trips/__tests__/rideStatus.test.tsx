@@ -1,6 +1,7 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {tripPaths} from '@domain/documents/trip';
 import {userPaths} from '@domain/documents/user';
+import {loseNextReply} from '../../../../dev/testing/screens/lostReply';
 import {
   backend,
   enterText,
@@ -123,4 +124,52 @@ test('Activity leads to the receipt of a past ride', async () => {
   await press(/Charter · Today/);
 
   expect(await screen.findByText('Paid from your wallet')).toBeOnTheScreen();
+});
+
+test('the rating waits while Chat is open', async () => {
+  const {rider, driver, trip} = await backend.createRide('in_progress');
+  await renderApp(rider);
+  await press(/^Chat/);
+  await screen.findByLabelText('Message');
+  jest.useFakeTimers({
+    advanceTimers: true,
+    doNotFake: ['Date', 'nextTick', 'queueMicrotask', 'setImmediate'],
+  });
+
+  await backend.driveTrip(driver, trip, 'completed');
+  await screen.findByText('You have arrived', {includeHiddenElements: true});
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  jest.useRealTimers();
+
+  expect(screen.queryByText(/How was your trip/, {includeHiddenElements: true})).toBeNull();
+  await press('Back');
+  expect(await screen.findByText(/How was your trip/)).toBeOnTheScreen();
+});
+
+test('a rating whose reply is lost closes its sheet', async () => {
+  const {rider} = await backend.createRide('completed');
+  await renderApp(rider);
+  await press('Activity', 'tab');
+  await press(/Charter · Today/);
+  await press('Rate Tunde');
+  await press('4 stars', 'radio');
+  loseNextReply('rateTrip');
+
+  await press('Submit rating');
+
+  await waitFor(() => expect(screen.queryAllByText(/How was your trip/).length).toBe(0));
+});
+
+test('the receipt of a ride that has just ended can stop its tracking link', async () => {
+  const {rider, driver, trip} = await backend.createRide('in_progress');
+  await backend.call(rider, 'createTrackingLink', trip);
+  await backend.driveTrip(driver, trip, 'completed');
+  await renderApp(rider);
+  await press('Activity', 'tab');
+  await press(/Charter · Today/);
+
+  await press('Stop sharing');
+
+  await screen.findByText(/Sharing stopped/);
+  expect(await backend.call(rider, 'getTrackingLink', trip)).toEqual({url: null});
 });

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {toTripReference, type Trip, type TripReference} from '@domain/documents/trip';
+import {isParcelReturning} from '@domain/tripProgress';
 import {useUnreadCount} from '@/features/chat';
 import {useAccount} from '@/shared/account';
 import {
@@ -16,7 +17,7 @@ import {
 } from '@/shared/design-system';
 import {useAppNavigation} from '@/shared/navigation';
 import {useTrip, useTripPins} from '../hooks/useTrip';
-import {useExpiryRequest, useStateHaptics} from '../hooks/useTripUpkeep';
+import {useExpiryRequest, useStateHaptics} from '../hooks/useTripEffects';
 
 function TripPill({trip, isCompact}: {trip: Trip; isCompact: boolean}): ReactElement {
   const {t} = useTranslation('trips');
@@ -27,7 +28,9 @@ function TripPill({trip, isCompact}: {trip: Trip; isCompact: boolean}): ReactEle
   useTripPins(trip);
   useExpiryRequest(trip);
   useStateHaptics(trip);
-  const fullText = t('pill', {state: t(`stateLabel.${trip.state}`), landmark: trip.dropoff.name});
+  const fullText = isParcelReturning(trip)
+    ? t('status.returning')
+    : t('pill', {state: t(`stateLabel.${trip.state}`), landmark: trip.dropoff.name});
   const shortText = trip.kind === 'delivery' ? trip.description : trip.dropoff.name;
   return (
     <Touchable

@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useIsFocused} from '@react-navigation/native';
 import {toTripReference, type Trip} from '@domain/documents/trip';
@@ -8,9 +8,12 @@ import {Button} from '@/shared/design-system';
 import {useServices} from '@/shared/services';
 import {useRebooking} from '../hooks/useRebooking';
 
+// A sheet of the active trip can still be closing, and iOS presents no modal until it has closed.
+const RATING_PROMPT_DELAY_MS = 600;
+
 interface EndedTripActionsProps {
   trip: Trip;
-  /** Opens the rating at once; set when the trip completed while the user watched. */
+  /** Opens the rating without a tap; set when the trip completed while the user watched. */
   isRatingPrompted?: boolean;
 }
 
@@ -24,7 +27,14 @@ export function EndedTripActions({
   const isFocused = useIsFocused();
   const bookAgain = useRebooking(trip);
   const canRate = trip.state === 'completed' && !trip.isRatedByRequester;
-  const [isRatingOpen, setIsRatingOpen] = useState(isRatingPrompted && canRate);
+  const [isRatingOpen, setIsRatingOpen] = useState(false);
+  const [wasPromptedOnMount] = useState(isRatingPrompted);
+  useEffect(() => {
+    if (wasPromptedOnMount) {
+      const timeout = setTimeout(() => setIsRatingOpen(true), RATING_PROMPT_DELAY_MS);
+      return () => clearTimeout(timeout);
+    }
+  }, [wasPromptedOnMount]);
   const name = getFirstName(trip.driver?.name ?? '');
   return (
     <>
@@ -41,7 +51,7 @@ export function EndedTripActions({
         onPress={bookAgain}
       />
       <RatingSheet
-        isOpen={isRatingOpen && isFocused}
+        isOpen={isRatingOpen && canRate && isFocused}
         title={t('rateTitle', {name})}
         name={trip.driver?.name ?? ''}
         commentHint={t('rateHint')}

@@ -21,8 +21,9 @@ function usePaymentLines(trip: Trip): PaymentLine[] {
   const hold = useDocument(holdPath, {isCached: true}).data;
 
   if (trip.paymentMethod === 'cash') {
-    if (trip.isActive) {
-      const isPickedUp = trip.kind === 'delivery' && trip.startedAt !== null;
+    // A sender pays at pickup, even for a delivery that a dispute ends later.
+    const isPickedUp = trip.kind === 'delivery' && trip.startedAt !== null;
+    if (trip.isActive || (isPickedUp && trip.state === 'cancelled')) {
       const label = t(isPickedUp ? 'payment.cashAtPickup' : `payment.cashDue.${trip.kind}`);
       return [{icon: 'cash', label, amount}];
     }

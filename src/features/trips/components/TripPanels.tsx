@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {toTripReference, type LocationFix, type Trip} from '@domain/documents/trip';
 import {isParcelReturning} from '@domain/tripProgress';
+import {SharedLinkNotice} from '@/features/tracking';
 import {PartyRow} from '@/shared/components';
 import {Button, Column, Divider, IconTile, InlineNotice, Row} from '@/shared/design-system';
 import {useAppNavigation} from '@/shared/navigation';
@@ -30,6 +31,7 @@ export function ActiveTripPanel({trip, fix}: {trip: Trip; fix: LocationFix | nul
       <TripPinCards trip={trip} />
       {trip.kind === 'delivery' && <ParcelRow delivery={trip} />}
       <PaymentStatus trip={trip} />
+      {isParcelReturning(trip) && <SharedLinkNotice trip={trip} />}
       {trip.state === 'in_progress' && !isParcelReturning(trip) && <ConfirmEndButton trip={trip} />}
     </>
   );
@@ -53,6 +55,7 @@ export function EndedTripPanel({trip}: {trip: Trip}): ReactElement {
       {trip.kind === 'delivery' && <ParcelRow delivery={trip} />}
       <Divider />
       <PaymentStatus trip={trip} />
+      <SharedLinkNotice trip={trip} />
       {trip.isRatedByRequester && (
         <InlineNotice tone="green" icon="star-outline" text={t('rated')} />
       )}

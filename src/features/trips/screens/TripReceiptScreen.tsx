@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Trip, TripState} from '@domain/documents/trip';
 import {useDependencies} from '@/di';
+import {SharedLinkNotice} from '@/features/tracking';
 import {useAccount} from '@/shared/account';
 import {FareBreakdown, PartyRow, RouteSummary} from '@/shared/components';
 import {
@@ -47,6 +48,7 @@ function Receipt({trip, isRequester}: {trip: Trip; isRequester: boolean}): React
   const otherParty = isRequester ? trip.driver : trip.requester;
   return (
     <>
+      {isRequester && <SharedLinkNotice trip={trip} />}
       <Card gap="md">
         <Row gap="md">
           <Column fill>

@@ -1,7 +1,8 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Trip} from '@domain/documents/trip';
-import {CardsSkeleton, IconButton, ResourceView, Screen} from '@/shared/design-system';
+import {PendingScreen} from '@/shared/components';
+import {IconButton} from '@/shared/design-system';
 import {MapControls, MapScreen} from '@/shared/map';
 import {useAppNavigation, type ScreenProps} from '@/shared/navigation';
 import {ActiveTripActions} from '../components/ActiveTripActions';
@@ -66,10 +67,10 @@ export function TripScreen({route: {params}}: ScreenProps<'Trip'>): ReactElement
   return resource.data ? (
     <TripView key={params.tripId} trip={resource.data} />
   ) : (
-    <Screen title={t(`title.${params.kind}`)}>
-      <ResourceView resource={resource} skeleton={<CardsSkeleton heights={[280, 56, 72, 72]} />}>
-        {() => null}
-      </ResourceView>
-    </Screen>
+    <PendingScreen
+      title={t(`title.${params.kind}`)}
+      resource={resource}
+      cardHeights={[280, 56, 72, 72]}
+    />
   );
 }

@@ -8,6 +8,7 @@ export const bookingStrings = {
     showMap: 'Choose on the map',
     showList: 'Choose from the list',
     change: 'Change route',
+    leave: 'Go back',
     unavailableTitle: 'This route has changed',
     unavailableBody: 'One of its landmarks is no longer in use.',
   },

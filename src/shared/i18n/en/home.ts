@@ -8,4 +8,5 @@ export const homeStrings = {
   tiles: {ride: 'Ride', intercity: 'Inter-city', delivery: 'Delivery', events: 'Events'},
   rideAgain: 'Ride again',
   popular: 'Popular on campus',
+  landmarksOffline: 'Your campus’s landmarks will load when you’re back online.',
 };

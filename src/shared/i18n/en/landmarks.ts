@@ -30,6 +30,10 @@ export const landmarksStrings = {
   },
   addFavourite: 'Add {{name}} to favourites',
   removeFavourite: 'Remove {{name}} from favourites',
+  noLandmarks: {
+    title: 'No landmarks yet',
+    body: 'Rides and deliveries start once the transport office adds places on this campus.',
+  },
   noMatch: {title: 'No landmark matches', body: 'Check the spelling, or try a shorter name.'},
   noFavourites: {
     title: 'No favourites yet',

@@ -18,7 +18,9 @@ export const trackingStrings = {
   share: {ride: 'Share link', delivery: 'Send link and PIN'},
   sharePinOnly: 'Send only the PIN',
   stop: 'Stop sharing',
+  stopping: 'Stopping…',
   isShared: 'Your link is on. Anyone who has it can follow this trip.',
+  isStillShared: 'Your tracking link is still on.',
   isStopped: 'Sharing stopped. The old link no longer works.',
   message: {
     ride: 'I’m taking an Oyenko ride from {{pickup}} to {{dropoff}}. Follow it live: {{url}}',
