@@ -6,6 +6,7 @@ import {DeleteAccountScreen} from './screens/DeleteAccountScreen';
 import {DriverApplicationScreen} from './screens/DriverApplicationScreen';
 import {HelpScreen} from './screens/HelpScreen';
 
+export {VehiclePhotos} from './components/VehiclePhotos';
 export {AccountTab} from './screens/AccountTab';
 
 export const accountScreens: FeatureScreens = {

@@ -48,6 +48,18 @@ test('a rejected applicant replaces the licence and is in review again', async (
   expect(await screen.findByText('LND-731AB')).toBeOnTheScreen();
 });
 
+test('a typed application survives a restart', async () => {
+  const app = await openAccountTab(await backend.createRider());
+  await press(/Drive with Oyenko/);
+  await enterText('Make and model', 'Bajaj RE');
+
+  await app.restart();
+
+  await press('Account', 'tab');
+  await press(/Drive with Oyenko/);
+  expect(await screen.findByDisplayValue('Bajaj RE')).toBeOnTheScreen();
+});
+
 test('signing out takes an online driver offline', async () => {
   const driver = await backend.createDriver();
   await putDriverOnline(backend.dependencies, driver, DEFAULT_POSITION);
@@ -65,6 +77,36 @@ test('a driver can sign out without a connection', async () => {
   await signOut();
 
   expect(app.dependencies.firebase.auth.currentUser).toBeNull();
+});
+
+test('signing out warns a driver whose drop-off is unsent', async () => {
+  const {driver} = await backend.createRide('in_progress');
+  const app = await renderApp(driver);
+  await press('Complete ride');
+  app.setOnline(false);
+  await press('Confirm drop-off');
+  await screen.findByText('Not confirmed yet');
+
+  await press('Account', 'tab');
+  await press(/Sign out$/);
+
+  expect(await screen.findByText(/Your trip updates haven’t been sent/)).toBeOnTheScreen();
+});
+
+test('signing out warns a user whose message is queued', async () => {
+  const {driver} = await backend.createRide('accepted');
+  const app = await renderApp(driver);
+  await press('Chat');
+  await enterText('Message', 'I am at the gate');
+  app.setOnline(false);
+  await press('Send message');
+  await screen.findByText('Queued');
+
+  await press('Back');
+  await press('Account', 'tab');
+  await press(/Sign out$/);
+
+  expect(await screen.findByText(/You have messages waiting to send/)).toBeOnTheScreen();
 });
 
 test('this device can still make calls after signing the others out', async () => {

@@ -133,7 +133,7 @@ export function ApplicationForm({previous, onSent}: ApplicationFormProps): React
           upload={form.photo}
         />
       </Column>
-      <DiscardGuard hasUnsavedInput={form.hasUnsavedInput} />
+      <DiscardGuard hasUnsavedInput={form.hasUnsavedPhoto} />
     </Screen>
   );
 }

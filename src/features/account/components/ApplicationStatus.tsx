@@ -3,22 +3,19 @@ import {useTranslation} from 'react-i18next';
 import type {UserAccount, Vehicle} from '@domain/documents/user';
 import {getDrivingBlocker} from '@domain/tripRules';
 import {useModeSwitch} from '@/features/driver';
-import {ImageThumbnail} from '@/features/images';
 import {useAccount} from '@/shared/account';
 import {PlateTag, VEHICLE_ICONS} from '@/shared/components';
 import {
-  AppText,
   Button,
   Card,
-  Column,
   EmptyState,
   InlineNotice,
   ListRow,
-  Row,
   Screen,
   SubmitButton,
 } from '@/shared/design-system';
 import {useAppNavigation} from '@/shared/navigation';
+import {VehiclePhotos} from './VehiclePhotos';
 
 const STATE_ARTWORK = {
   pending: {icon: 'clipboard-text-clock-outline', tone: 'yellow'},
@@ -38,10 +35,6 @@ function getApplicationState(user: UserAccount): keyof typeof STATE_ARTWORK {
 function VehicleCard({vehicle}: {vehicle: Vehicle}): ReactElement {
   const {t} = useTranslation(['account', 'common']);
   const {type, colour, make, seats} = vehicle;
-  const photos = [
-    {imageId: vehicle.licenceImageId, label: t('application.licence')},
-    {imageId: vehicle.photoImageId, label: t('application.photo')},
-  ];
   return (
     <Card gap="sm">
       <ListRow
@@ -51,21 +44,7 @@ function VehicleCard({vehicle}: {vehicle: Vehicle}): ReactElement {
         subtitle={`${t(`common:vehicleType.${type}`)} · ${t('common:seats', {count: seats})}`}
         trailing={<PlateTag plate={vehicle.plate} />}
       />
-      <Row gap="md" align="flex-start">
-        {photos.map(
-          ({imageId, label}) =>
-            imageId !== null && (
-              <Column key={label} fill gap="xs">
-                <ImageThumbnail
-                  imageId={imageId}
-                  label={label}
-                  size={{width: '100%', height: 96}}
-                />
-                <AppText variant="caption">{label}</AppText>
-              </Column>
-            ),
-        )}
-      </Row>
+      <VehiclePhotos vehicle={vehicle} />
     </Card>
   );
 }

@@ -2,7 +2,17 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {signInWithCustomToken} from 'firebase/auth';
 import {useDependencies} from '@/di';
-import {AppText, Button, ConfirmDialog, ErrorNotice, ListRow, Sheet} from '@/shared/design-system';
+import {useHasQueuedMessages} from '@/features/chat';
+import {useHasUnsentSteps} from '@/features/driver';
+import {
+  AppText,
+  Button,
+  ConfirmDialog,
+  ErrorNotice,
+  InlineNotice,
+  ListRow,
+  Sheet,
+} from '@/shared/design-system';
 import {useAction} from '@/shared/firebase';
 import {useServices} from '@/shared/services';
 import {useSignOut} from '../hooks/useSignOut';
@@ -11,6 +21,9 @@ export function SignOutRow(): ReactElement {
   const {t} = useTranslation(['account', 'common']);
   const [isOpen, setIsOpen] = useState(false);
   const signOut = useSignOut();
+  const hasUnsentSteps = useHasUnsentSteps();
+  const hasQueuedMessages = useHasQueuedMessages();
+  const losesData = hasUnsentSteps || hasQueuedMessages;
 
   function closeSheet(): void {
     setIsOpen(false);
@@ -21,7 +34,12 @@ export function SignOutRow(): ReactElement {
   const footer = (
     <>
       <ErrorNotice error={signOut.error} />
-      <Button label={t('signOut.confirm')} isPending={signOut.isPending} onPress={signOut.run} />
+      <Button
+        label={t(losesData ? 'signOut.confirmLoss' : 'signOut.confirm')}
+        variant={losesData ? 'danger' : 'primary'}
+        isPending={signOut.isPending}
+        onPress={signOut.run}
+      />
       <Button label={t('common:cancel')} variant="secondary" onPress={closeSheet} />
     </>
   );
@@ -30,6 +48,8 @@ export function SignOutRow(): ReactElement {
       <ListRow icon="logout" title={t('signOut.label')} onPress={() => setIsOpen(true)} />
       <Sheet isOpen={isOpen} title={t('signOut.title')} onClose={closeSheet} footer={footer}>
         <AppText>{t('signOut.body')}</AppText>
+        {hasUnsentSteps && <InlineNotice tone="red" text={t('signOut.unsentSteps')} />}
+        {hasQueuedMessages && <InlineNotice tone="yellow" text={t('signOut.queuedMessages')} />}
       </Sheet>
     </>
   );

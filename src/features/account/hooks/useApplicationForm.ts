@@ -6,6 +6,8 @@ import {useImageUpload, type ImageUpload} from '@/features/images';
 import {useAccount} from '@/shared/account';
 import {useAction, type Action} from '@/shared/firebase';
 import {useServices} from '@/shared/services';
+import type {StoredKey} from '@/shared/storage/LocalStore';
+import {useStoredValue} from '@/shared/storage/useStoredValue';
 
 type VehicleDraft = Pick<Vehicle, 'type' | 'make' | 'colour' | 'plate' | 'seats'>;
 type FieldErrors = Partial<Record<'make' | 'colour' | 'plate' | 'licence' | 'photo', string>>;
@@ -18,7 +20,7 @@ export interface ApplicationFormState {
   photo: ImageUpload;
   /** Empty until the first submission. */
   errors: FieldErrors;
-  hasUnsavedInput: boolean;
+  hasUnsavedPhoto: boolean;
   submit: Action<[]>;
 }
 
@@ -30,6 +32,13 @@ const EMPTY_DRAFT: VehicleDraft = {
   seats: VEHICLE_SEATS.keke.usual,
 };
 
+/** Stored, because Android can end the app's process while the camera is open. */
+const DRAFT_CHANGES_KEY: StoredKey<Partial<VehicleDraft>> = {
+  scope: 'user',
+  name: 'driverApplicationDraft',
+  defaultValue: {},
+};
+
 /** `previous` is the application that this one replaces. */
 export function useApplicationForm(
   previous: Vehicle | null,
@@ -38,7 +47,7 @@ export function useApplicationForm(
   const {t} = useTranslation(['account', 'errors']);
   const {server} = useServices();
   const {countryCode} = useAccount().campus;
-  const [changes, setChanges] = useState<Partial<VehicleDraft>>({});
+  const [changes, setChanges] = useStoredValue(DRAFT_CHANGES_KEY);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const licence = useImageUpload(previous?.licenceImageId);
   const photo = useImageUpload(previous?.photoImageId);
@@ -65,11 +74,12 @@ export function useApplicationForm(
       const imageIds = {licenceImageId: licence.imageId!, photoImageId: photo.imageId!};
       await server.call('submitDriverApplication', {...draft, ...imageIds});
       onSent();
+      setChanges({});
     }
   });
 
   function changeDraft(newChanges: Partial<VehicleDraft>): void {
-    setChanges(current => ({...current, ...newChanges}));
+    setChanges({...changes, ...newChanges});
   }
 
   return {
@@ -79,8 +89,7 @@ export function useApplicationForm(
     licence,
     photo,
     errors: isSubmitted ? errors : {},
-    hasUnsavedInput:
-      Object.keys(changes).length > 0 || licence.pickedImage !== null || photo.pickedImage !== null,
+    hasUnsavedPhoto: licence.pickedImage !== null || photo.pickedImage !== null,
     submit,
   };
 }

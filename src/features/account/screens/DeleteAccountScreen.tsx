@@ -35,7 +35,7 @@ const BLOCKER_ICONS: Record<DeletionBlocker, IconName> = {
 function BlockerList({blockers}: {blockers: DeletionBlocker[]}): ReactElement {
   const {t} = useTranslation('account');
   const navigation = useAppNavigation();
-  const remedies: Partial<Record<DeletionBlocker, () => void>> = {
+  const blockerActions: Partial<Record<DeletionBlocker, () => void>> = {
     balance: () => navigation.navigate('BalanceRequest'),
     debt: () => navigation.navigate('TopUp'),
   };
@@ -48,7 +48,7 @@ function BlockerList({blockers}: {blockers: DeletionBlocker[]}): ReactElement {
           tone="yellow"
           title={t(`deletion.blocker.${blocker}.title`)}
           subtitle={t(`deletion.blocker.${blocker}.detail`)}
-          onPress={remedies[blocker]}
+          onPress={blockerActions[blocker]}
         />
       ))}
     </MenuSection>
@@ -62,9 +62,9 @@ export function DeleteAccountScreen(): ReactElement {
   const navigation = useAppNavigation();
   const [isConfirming, setIsConfirming] = useState(false);
   const check = useServerData('getDeletionBlockers', {});
-  const {retry: checkAgain} = check;
+  const {retry: reloadBlockers} = check;
   // The user can settle a blocker on another screen and come back.
-  useEffect(() => navigation.addListener('focus', checkAgain), [navigation, checkAgain]);
+  useEffect(() => navigation.addListener('focus', reloadBlockers), [navigation, reloadBlockers]);
 
   const deleteAccount = useAction(async () => {
     await server.call('deleteOwnAccount', {});
@@ -75,7 +75,7 @@ export function DeleteAccountScreen(): ReactElement {
     setIsConfirming(false);
     if (deleteAccount.error) {
       deleteAccount.clearError();
-      checkAgain();
+      reloadBlockers();
     }
   }
 

@@ -3,7 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {userPaths} from '@domain/documents/user';
 import {hasIdForApplication} from '@domain/driverApplication';
 import {useAccount} from '@/shared/account';
-import {CardsSkeleton, EmptyState, PendingState, Screen} from '@/shared/design-system';
+import {PendingScreen} from '@/shared/components';
+import {EmptyState, Screen} from '@/shared/design-system';
 import {useDocument} from '@/shared/firebase';
 import {useAppNavigation} from '@/shared/navigation';
 import {ApplicationForm} from '../components/ApplicationForm';
@@ -59,12 +60,6 @@ export function DriverApplicationScreen(): ReactElement {
     return <ApplicationStatus vehicle={vehicle} onEdit={() => setIsEditing(true)} />;
   }
   return (
-    <Screen title={t('application.title')}>
-      <PendingState
-        error={resource.error}
-        onRetry={resource.retry}
-        skeleton={<CardsSkeleton heights={[240, 200]} />}
-      />
-    </Screen>
+    <PendingScreen title={t('application.title')} resource={resource} cardHeights={[240, 200]} />
   );
 }

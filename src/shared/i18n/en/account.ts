@@ -171,6 +171,10 @@ export const accountStrings = {
     label: 'Sign out',
     title: 'Sign out?',
     confirm: 'Yes, sign out',
+    confirmLoss: 'Sign out anyway',
+    unsentSteps:
+      'Your trip updates haven’t been sent yet. Signing out deletes them, and you may not be paid. Wait for signal first.',
+    queuedMessages: 'You have messages waiting to send. Signing out deletes them.',
     body: 'Your wallet and trips stay in your account. You’ll need a new code to sign in.',
   },
   otherDevices: {
