@@ -53,16 +53,6 @@ export function HandoverSheet({trip, step, isOpen, onClose}: HandoverSheetProps)
   return (
     <Sheet isOpen={isOpen} title={t(`${textKey}.title`, values)} onClose={onClose} footer={footer}>
       <AppText>{t(`${textKey}.body`, values)}</AppText>
-      {form.needsPin && (
-        <DigitsField
-          label={t(`${textKey}.pinLabel`)}
-          hint={t(`${textKey}.pinHint`, values)}
-          error={form.pinError}
-          digitCount={PIN_LENGTH}
-          value={form.pin}
-          onChange={form.setPin}
-        />
-      )}
       {step === 'start' && isDelivery && isCash && (
         <InlineNotice tone="yellow" icon="cash" text={t('handover.collectCash', values)} />
       )}
@@ -78,6 +68,17 @@ export function HandoverSheet({trip, step, isOpen, onClose}: HandoverSheetProps)
           tone="green"
           icon="wallet-outline"
           text={t('handover.walletPayout', values)}
+        />
+      )}
+      {/* After the amount: the PIN's keyboard hides whatever follows it on a small phone. */}
+      {form.needsPin && (
+        <DigitsField
+          label={t(`${textKey}.pinLabel`)}
+          hint={t(`${textKey}.pinHint`, values)}
+          error={form.pinError}
+          digitCount={PIN_LENGTH}
+          value={form.pin}
+          onChange={form.setPin}
         />
       )}
       {isDelivery && (isOnline || form.photo.status !== 'empty') && (
