@@ -67,7 +67,7 @@ test('a new student is verified, is approved to drive and completes a first ride
   await test.step('the admin approves the application', async () => {
     await applyToDrive(student);
     await admin.press('Drivers', 'radio');
-    await expect(admin.getControl(/^View Licence photo/)).toBeVisible();
+    await expect(admin.getControl(/^View Driving licence/)).toBeVisible();
     await admin.expectAccessible();
     await admin.press('Approve driver: Musa Ibrahim');
     await admin.press('Yes, approve');

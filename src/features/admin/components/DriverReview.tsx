@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Campus} from '@domain/documents/campus';
 import {userPaths, type UserAccount, type Vehicle} from '@domain/documents/user';
-import {ImageThumbnail} from '@/features/images';
+import {VehiclePhotos} from '@/features/account';
 import {PlateTag} from '@/shared/components';
 import {
   AppText,
@@ -18,19 +18,7 @@ import {useFormatters} from '@/shared/formatting';
 import {useServices} from '@/shared/services';
 import {ReviewActions} from './ReviewActions';
 
-const PHOTO_SIZE = {width: '100%', height: 104} as const;
-
-function ApplicationPhoto({imageId, label}: {imageId: string; label: string}): ReactElement {
-  return (
-    <Column fill gap="xs">
-      <ImageThumbnail imageId={imageId} label={label} size={PHOTO_SIZE} />
-      <AppText variant="caption">{label}</AppText>
-    </Column>
-  );
-}
-
 function VehicleDetails({vehicle, campus}: {vehicle: Vehicle; campus: Campus}): ReactElement {
-  const {licenceImageId, photoImageId} = vehicle;
   const {t} = useTranslation(['admin', 'common']);
   const {formatDayAndTime} = useFormatters(campus);
   return (
@@ -44,14 +32,7 @@ function VehicleDetails({vehicle, campus}: {vehicle: Vehicle; campus: Campus}): 
         </Column>
         <PlateTag plate={vehicle.plate} />
       </Row>
-      {(licenceImageId !== null || photoImageId !== null) && (
-        <Row gap="md" align="flex-start">
-          {licenceImageId && (
-            <ApplicationPhoto imageId={licenceImageId} label={t('user.licence')} />
-          )}
-          {photoImageId && <ApplicationPhoto imageId={photoImageId} label={t('user.vehicle')} />}
-        </Row>
-      )}
+      <VehiclePhotos vehicle={vehicle} />
       <DetailRow label={t('user.submitted')} value={formatDayAndTime(vehicle.submittedAt)} />
     </>
   );

@@ -1,28 +1,9 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  CardsSkeleton,
-  Column,
-  DiscardGuard,
-  ResourceView,
-  Screen,
-  SubmitButton,
-} from '@/shared/design-system';
-import type {Resource} from '@/shared/firebase';
+import {Column, DiscardGuard, Screen, SubmitButton} from '@/shared/design-system';
 import type {FormSubmission} from '../hooks/useEditorForm';
 
-/** Shown until the data that an editor starts from has arrived. */
-export function PendingScreen(props: {title: string; resource: Resource<unknown>}): ReactElement {
-  return (
-    <Screen isPlain title={props.title}>
-      <ResourceView
-        resource={props.resource}
-        skeleton={<CardsSkeleton heights={[76, 76, 76, 160]} />}>
-        {() => null}
-      </ResourceView>
-    </Screen>
-  );
-}
+export const EDITOR_SKELETON_HEIGHTS = [76, 76, 76, 160];
 
 interface EditorScreenProps {
   title: string;

@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useEffect} from 'react';
 import type {UserAccount} from '@domain/documents/user';
 import {
   queryCampusUsers,
@@ -8,6 +8,7 @@ import {
 } from '@domain/queries/admin';
 import {toSearchKey} from '@domain/text';
 import {useQuery, type PagedResource} from '@/shared/firebase';
+import {useDebouncedValue} from '@/shared/state/useDebouncedValue';
 
 const FILTER_QUERIES = {
   all: queryCampusUsers,
@@ -33,12 +34,7 @@ export function useUserSearch(
   text: string,
   filter: UserFilter,
 ): PagedResource<UserAccount> {
-  const [debouncedText, setDebouncedText] = useState(text);
-  useEffect(() => {
-    const timeout = setTimeout(() => setDebouncedText(text), DEBOUNCE_MS);
-    return () => clearTimeout(timeout);
-  }, [text]);
-
+  const debouncedText = useDebouncedValue(text, DEBOUNCE_MS);
   const [queryTerm, ...otherTerms] = toSearchTerms(debouncedText);
   const users = useQuery(
     queryTerm ? queryUsersBySearchKey(campusId, queryTerm) : FILTER_QUERIES[filter](campusId),

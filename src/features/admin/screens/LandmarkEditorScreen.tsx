@@ -5,13 +5,14 @@ import {formatCoordinates, parseCoordinates} from '@domain/coordinateText';
 import {LANDMARK_CATEGORIES, type Campus, type Landmark} from '@domain/documents/campus';
 import {queryLandmarks} from '@domain/queries/campuses';
 import {TEXT_LIMITS} from '@domain/text';
+import {PendingScreen} from '@/shared/components';
 import {ChipGroup, Column, FieldFrame, ListRow, TextField, Toggle} from '@/shared/design-system';
 import {useQuery, useRequestId} from '@/shared/firebase';
 import {CATEGORY_STYLES} from '@/shared/map';
 import {useAppNavigation} from '@/shared/navigation';
 import {useServices} from '@/shared/services';
 import {CoordinatesField} from '../components/CoordinatesField';
-import {EditorScreen, PendingScreen} from '../components/EditorScreen';
+import {EditorScreen, EDITOR_SKELETON_HEIGHTS} from '../components/EditorScreen';
 import {PositionPicker} from '../components/PositionPicker';
 import {parseLandmarkValues, toLandmarkValues} from '../forms/formValues';
 import {useEditorForm} from '../hooks/useEditorForm';
@@ -110,7 +111,12 @@ function LandmarkEditor({campus, route}: CampusScreenProps<'AdminLandmark'>): Re
       landmarks={landmarks.data}
     />
   ) : (
-    <PendingScreen title={title} resource={landmarks} />
+    <PendingScreen
+      isPlain
+      title={title}
+      resource={landmarks}
+      cardHeights={EDITOR_SKELETON_HEIGHTS}
+    />
   );
 }
 

@@ -1,9 +1,10 @@
 import type {ComponentType, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {campusPaths, type Campus} from '@domain/documents/campus';
+import {PendingScreen} from '@/shared/components';
 import {useDocument} from '@/shared/firebase';
 import type {ScreenProps} from '@/shared/navigation';
-import {PendingScreen} from '../components/EditorScreen';
+import {EDITOR_SKELETON_HEIGHTS} from '../components/EditorScreen';
 
 type CampusRoute =
   | 'AdminVerification'
@@ -27,7 +28,12 @@ export function withCampus<Name extends CampusRoute>(
     return campus.data ? (
       <Content {...props} campus={campus.data} />
     ) : (
-      <PendingScreen title={t(`titles.${name}`)} resource={campus} />
+      <PendingScreen
+        isPlain
+        title={t(`titles.${name}`)}
+        resource={campus}
+        cardHeights={EDITOR_SKELETON_HEIGHTS}
+      />
     );
   };
 }

@@ -1,17 +1,9 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Dispute} from '@domain/documents/dispute';
-import type {LedgerReferenceType} from '@domain/documents/ledger';
 import {formatMoney} from '@domain/money';
-import {Badge, ListRow, type IconName, type Tone} from '@/shared/design-system';
-
-const SUBJECT_TILES: Record<LedgerReferenceType, {icon: IconName; tone: Tone}> = {
-  ride: {icon: 'rickshaw', tone: 'green'},
-  delivery: {icon: 'package-variant-closed', tone: 'orange'},
-  seat: {icon: 'bus-side', tone: 'blue'},
-  topup: {icon: 'plus', tone: 'green'},
-  withdrawal: {icon: 'bank-outline', tone: 'neutral'},
-};
+import {REFERENCE_TILES} from '@/shared/components';
+import {Badge, ListRow} from '@/shared/design-system';
 
 interface SubjectRowProps {
   subject: Pick<Dispute, 'refType' | 'description' | 'amount' | 'currency'>;
@@ -27,7 +19,7 @@ export function SubjectRow({subject, note, trailing, onPress}: SubjectRowProps):
   const kind = t(`subject.${subject.refType}`);
   return (
     <ListRow
-      {...SUBJECT_TILES[subject.refType]}
+      {...REFERENCE_TILES[subject.refType]}
       title={subject.description}
       subtitle={note === undefined ? kind : `${kind} · ${note}`}
       value={formatMoney(subject.amount, subject.currency)}

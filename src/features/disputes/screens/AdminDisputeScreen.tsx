@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {DisputeDetails, DisputeTarget} from '@domain/callables/disputes';
 import {disputePaths, type Dispute} from '@domain/documents/dispute';
 import {hasErrorCode} from '@domain/errors';
+import {PendingScreen} from '@/shared/components';
 import {
   Card,
   CardsSkeleton,
@@ -96,10 +97,10 @@ export function AdminDisputeScreen({route}: ScreenProps<'AdminDispute'>): ReactE
     return <LoadedCase key={resource.data.status} dispute={resource.data} />;
   }
   return (
-    <Screen title={t('admin.caseTitle')}>
-      <ResourceView resource={resource} skeleton={<CardsSkeleton heights={SKELETON_HEIGHTS} />}>
-        {() => null}
-      </ResourceView>
-    </Screen>
+    <PendingScreen
+      title={t('admin.caseTitle')}
+      resource={resource}
+      cardHeights={SKELETON_HEIGHTS}
+    />
   );
 }

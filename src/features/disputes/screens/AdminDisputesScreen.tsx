@@ -57,7 +57,7 @@ export function AdminDisputesScreen({route}: ScreenProps<'AdminDisputes'>): Reac
   const disputes = useQuery(isOpen ? queryOpenDisputes(campusId) : queryDecidedDisputes(campusId));
   const safety = useServerData('listSafetyDisputes', isOpen ? {campusId} : null, SAFETY_REFRESH_MS);
   const isSafety = ({id}: Dispute): boolean => safety.data?.disputeIds.includes(id) ?? false;
-  const safetyFirst = disputes.data && [
+  const sortedDisputes = disputes.data && [
     ...disputes.data.filter(isSafety),
     ...disputes.data.filter(dispute => !isSafety(dispute)),
   ];
@@ -75,7 +75,7 @@ export function AdminDisputesScreen({route}: ScreenProps<'AdminDisputes'>): Reac
   return (
     <Screen isFixed title={t('admin.title')}>
       <PagedList
-        resource={{...disputes, data: safetyFirst}}
+        resource={{...disputes, data: sortedDisputes}}
         header={header}
         empty={{
           icon: 'scale-balance',

@@ -4,9 +4,21 @@ import {StyleSheet, View} from 'react-native';
 import {createBankSearch} from '@domain/bankSearch';
 import type {Bank} from '@domain/documents/payment';
 import {useAccount} from '@/shared/account';
-import {ListRow, PagedList, PickerField, Sheet, space, TextField} from '@/shared/design-system';
+import {
+  ListRow,
+  PagedList,
+  PickerField,
+  Sheet,
+  space,
+  TextField,
+  type IconName,
+} from '@/shared/design-system';
 import type {Resource} from '@/shared/firebase';
 import {useBanks} from '../hooks/useBanks';
+
+export function getBankIcon(bank: Bank | null): IconName {
+  return bank?.type === 'mobileMoney' ? 'cellphone' : 'bank-outline';
+}
 
 function BankSearch({
   banks,
@@ -46,7 +58,7 @@ function BankSearch({
         }}
         renderItem={({bank}) => (
           <ListRow
-            icon={bank.type === 'mobileMoney' ? 'cellphone' : 'bank-outline'}
+            icon={getBankIcon(bank)}
             title={bank.name}
             subtitle={bank.type === 'mobileMoney' ? t('account.mobileMoney') : undefined}
             onPress={() => onSelect(bank)}
@@ -72,7 +84,7 @@ export function BankField({
     <>
       <PickerField
         label={label}
-        icon="bank-outline"
+        icon={getBankIcon(value)}
         value={value?.name}
         placeholder={t('common:choose')}
         onPress={() => setIsOpen(true)}

@@ -14,6 +14,7 @@ import {
 import {useAction} from '@/shared/firebase';
 import {useServices} from '@/shared/services';
 import {NEW_ACCOUNT_ID, type PayoutAccountForm} from '../hooks/usePayoutAccount';
+import {getBankIcon} from './BankField';
 import {NewAccountFields} from './NewAccountFields';
 
 function RemoveAccountButton({account}: {account: BankAccount}): ReactElement {
@@ -50,7 +51,7 @@ export function PayoutAccountFields({form}: {form: PayoutAccountForm}): ReactEle
                 {savedAccounts.map(account => (
                   <OptionCard
                     key={account.id}
-                    icon={account.bank.type === 'mobileMoney' ? 'cellphone' : 'bank-outline'}
+                    icon={getBankIcon(account.bank)}
                     title={account.accountName}
                     subtitle={describeBankAccount(account)}
                     isSelected={account.id === form.selectedId}

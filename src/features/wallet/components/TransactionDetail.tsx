@@ -7,8 +7,8 @@ import {AppText, Badge, Button, Column, IconTile, space} from '@/shared/design-s
 import {useDocument} from '@/shared/firebase';
 import {useAppNavigation} from '@/shared/navigation';
 import {STATUS_TONES, useRowPresenter} from '../hooks/useRowPresenter';
-import {MoneyStory} from './MoneyStory';
 import {PaymentStatusNotice} from './PaymentStatusNotice';
+import {RelatedRows} from './RelatedRows';
 import {TransactionFacts} from './TransactionFacts';
 
 export function TransactionDetail({row}: {row: LedgerRow}): ReactElement {
@@ -39,7 +39,7 @@ export function TransactionDetail({row}: {row: LedgerRow}): ReactElement {
         />
       </Column>
       <PaymentStatusNotice row={row} />
-      <MoneyStory row={row} payeeName={trip?.driver?.name} />
+      <RelatedRows row={row} payeeName={trip?.driver?.name} />
       <TransactionFacts row={row} trip={trip} />
       {tripReference && (
         <Button

@@ -1,13 +1,8 @@
-import {useEffect, useState} from 'react';
+import {useDebouncedValue} from '@/shared/state/useDebouncedValue';
 
 const TYPING_PAUSE_MS = 1200;
 
 /** True from each change of `text` until the user has paused. */
 export function useIsTyping(text: string): boolean {
-  const [settledText, setSettledText] = useState(text);
-  useEffect(() => {
-    const timeout = setTimeout(() => setSettledText(text), TYPING_PAUSE_MS);
-    return () => clearTimeout(timeout);
-  }, [text]);
-  return text !== settledText;
+  return text !== useDebouncedValue(text, TYPING_PAUSE_MS);
 }

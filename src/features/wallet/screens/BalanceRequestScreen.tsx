@@ -2,15 +2,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {paymentPaths} from '@domain/documents/payment';
 import {useAccount, useWallet} from '@/shared/account';
-import {
-  Card,
-  CardsSkeleton,
-  DetailRow,
-  EmptyState,
-  PendingState,
-  Screen,
-  SubmitButton,
-} from '@/shared/design-system';
+import {PendingScreen} from '@/shared/components';
+import {Card, DetailRow, EmptyState, Screen, SubmitButton} from '@/shared/design-system';
 import {useAction, useDocument} from '@/shared/firebase';
 import {useFormatters} from '@/shared/formatting';
 import {useServices} from '@/shared/services';
@@ -28,15 +21,13 @@ export function BalanceRequestScreen(): ReactElement {
   const request = requestResource.data;
 
   if (!wallet || request === undefined) {
-    const {error, retry} = wallet ? requestResource : walletResource;
     return (
-      <Screen isPlain title={t('balanceRequest.title')}>
-        <PendingState
-          error={error}
-          onRetry={retry}
-          skeleton={<CardsSkeleton heights={[150, 76, 76]} />}
-        />
-      </Screen>
+      <PendingScreen
+        isPlain
+        title={t('balanceRequest.title')}
+        resource={wallet ? requestResource : walletResource}
+        cardHeights={[150, 76, 76]}
+      />
     );
   }
   if (request?.status !== 'open') {

@@ -3,16 +3,11 @@ import {useTranslation} from 'react-i18next';
 import type {Hold} from '@domain/documents/ledger';
 import {queryOpenHolds} from '@domain/queries/payments';
 import {useAccount} from '@/shared/account';
+import {REFERENCE_TILES} from '@/shared/components';
 import {Badge, Card, InlineNotice, ListRow, PagedList, Screen} from '@/shared/design-system';
 import {useQuery} from '@/shared/firebase';
 import {useFormatters} from '@/shared/formatting';
 import type {ScreenProps} from '@/shared/navigation';
-
-const BOOKING_ICONS = {
-  ride: {icon: 'rickshaw', tone: 'green'},
-  delivery: {icon: 'package-variant-closed', tone: 'orange'},
-  seat: {icon: 'bus', tone: 'blue'},
-} as const;
 
 export function OpenHoldsScreen({navigation}: ScreenProps<'OpenHolds'>): ReactElement {
   const {t} = useTranslation('wallet');
@@ -44,7 +39,7 @@ export function OpenHoldsScreen({navigation}: ScreenProps<'OpenHolds'>): ReactEl
         renderItem={hold => (
           <Card isList>
             <ListRow
-              {...BOOKING_ICONS[hold.refType]}
+              {...REFERENCE_TILES[hold.refType]}
               title={hold.description}
               subtitle={formatDayAndTime(hold.createdAt)}
               value={formatAmount(hold.amount)}

@@ -165,8 +165,6 @@ export const adminStrings = {
     submitted: 'Submitted',
     rejectionReason: 'Reason for rejection',
     driving: 'Driving',
-    licence: 'Licence photo',
-    vehicle: 'Vehicle photo',
     ownAccount: 'This is your account. Only another admin can review or suspend it.',
     history: 'Admin history',
     moreHistory: 'Show earlier',

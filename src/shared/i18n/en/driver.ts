@@ -75,6 +75,7 @@ export const driverStrings = {
   },
   offer: {
     title: 'New request',
+    banner: 'New request · {{amount}} from {{landmark}}',
     shared: 'Shared · {{seats}}',
     urgentDelivery: 'Urgent delivery',
     payment: {wallet: 'Paid by wallet', cash: 'Pays cash'},

@@ -76,7 +76,7 @@ export const walletStrings = {
   detail: {
     title: 'Transaction',
     share: 'Share receipt',
-    story: 'Where your money went',
+    relatedRows: 'Where your money went',
     returned: 'Returned to you',
     paidTo: '{{time}} · paid to {{name}}',
     details: 'Details',

@@ -1,15 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {BookingType, EarningEntry} from '@domain/documents/booking';
-import {ListRow, type IconName, type Tone} from '@/shared/design-system';
+import type {EarningEntry} from '@domain/documents/booking';
+import {REFERENCE_TILES} from '@/shared/components';
+import {ListRow} from '@/shared/design-system';
 import {useFormatters} from '@/shared/formatting';
 import {useAppNavigation} from '@/shared/navigation';
-
-const BOOKING_STYLES: Record<BookingType, {icon: IconName; tone: Tone}> = {
-  ride: {icon: 'rickshaw', tone: 'green'},
-  delivery: {icon: 'package-variant-closed', tone: 'orange'},
-  seat: {icon: 'bus-side', tone: 'blue'},
-};
 
 export function EarningRow({entry}: {entry: EarningEntry}): ReactElement {
   const {t} = useTranslation(['driver', 'common']);
@@ -19,7 +14,7 @@ export function EarningRow({entry}: {entry: EarningEntry}): ReactElement {
   const time = formatDayAndTime(entry.createdAt);
   return (
     <ListRow
-      {...BOOKING_STYLES[refType]}
+      {...REFERENCE_TILES[refType]}
       title={entry.description}
       subtitle={entry.kind === 'fee' ? `${t('earnings.fee')} · ${time}` : time}
       value={formatAmount(amount)}

@@ -8,7 +8,7 @@ import {useFormatters} from '@/shared/formatting';
 import {useRowPresenter} from '../hooks/useRowPresenter';
 
 /** Every movement of the money behind `row`, oldest first. Renders nothing if `row` is the only one. */
-export function MoneyStory({
+export function RelatedRows({
   row,
   payeeName,
 }: {
@@ -26,7 +26,7 @@ export function MoneyStory({
   }
   return (
     <Card>
-      <SectionTitle title={t('detail.story')} />
+      <SectionTitle title={t('detail.relatedRows')} />
       {steps.map((step, index) => {
         const {title, icon, tone, amountText, amountColor} = presentRow(step);
         const time = formatDayAndTime(step.createdAt);
