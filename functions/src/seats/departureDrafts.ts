@@ -1,30 +1,14 @@
 import type {DepartureRequest} from '@domain/callables/seats';
-import {
-  campusPaths,
-  toLandmarkSummary,
-  type Campus,
-  type LandmarkSummary,
-} from '@domain/documents/campus';
+import type {Campus} from '@domain/documents/campus';
 import type {DepartureFields} from '@domain/documents/seats';
 import type {Vehicle} from '@domain/documents/user';
 import {OyenkoError} from '@domain/errors';
 import {formatMoney, type Currency, type MinorUnits} from '@domain/money';
 import {isSeatPriceAllowed, SEAT_PRICE_LIMITS} from '@domain/seatRules';
 import {DAY_MS, type EpochMs} from '@domain/time';
+import {loadActiveLandmark} from '../campuses/loadActiveLandmark';
 import type {StoreTransaction} from '../core/StoreTransaction';
 import type {ApprovedDriver} from '../users/guards';
-
-export async function loadActiveLandmark(
-  transaction: StoreTransaction,
-  campusId: string,
-  landmarkId: string,
-): Promise<LandmarkSummary> {
-  const landmark = await transaction.get(campusPaths.landmark(campusId, landmarkId));
-  if (!landmark?.isActive) {
-    throw new OyenkoError('landmarkUnavailable', `Landmark ${landmarkId} is missing or inactive.`);
-  }
-  return toLandmarkSummary(landmark);
-}
 
 export function assertSchedulable(time: EpochMs, now: EpochMs, maxLeadMs: number): void {
   if (time <= now) {

@@ -11,10 +11,11 @@ import {
 } from '@domain/seatRules';
 import type {EpochMs} from '@domain/time';
 import {assertInCampus} from '../audit/auditLog';
+import {loadActiveLandmark} from '../campuses/loadActiveLandmark';
 import type {ServerDependencies} from '../core/dependencies';
 import type {Caller} from '../core/serverModule';
 import type {StoreTransaction} from '../core/StoreTransaction';
-import {assertSchedulable, loadActiveLandmark} from './departureDrafts';
+import {assertSchedulable} from './departureDrafts';
 import {cancelDeparture} from './departureEndings';
 import {auditEventChange} from './eventAudit';
 import {runDepartureTransaction} from './seatContext';

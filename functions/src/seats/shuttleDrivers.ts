@@ -1,4 +1,4 @@
-import type {Shuttle} from '@domain/documents/seats';
+import {seatPaths, type Shuttle} from '@domain/documents/seats';
 import {OyenkoError} from '@domain/errors';
 import {queryHeldSeatBookings} from '@domain/queries/seats';
 import {removeConversationDriver} from '../chat/conversationLifecycle';
@@ -29,6 +29,8 @@ export async function replaceShuttleDriver(
     if (newDriver && booking.disputeId !== null) {
       await assignDisputeDriver(transaction, booking.disputeId, newDriver.user.id);
     }
+    // The previous driver's wrong guesses must not count against the next driver.
+    transaction.update(seatPaths.pin(booking.id), {failedAttemptIds: []});
     const conversationId = openSeatConversation(transaction, {...booking, ...driverFields});
     const changes = {...driverFields, conversationId, boardedAt: null};
     const movedBooking = updateBooking(context, booking, changes);

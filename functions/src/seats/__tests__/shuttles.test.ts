@@ -264,6 +264,16 @@ describe('a change of driver', () => {
     expect(shuttles).toMatchObject([{id: departureId, state: 'open', seatsLeft: 2}]);
   });
 
+  test('gives the new driver five PIN attempts', async () => {
+    const {bookingId, assignDriver} = await arrangeNewDriver();
+    await backend.store.update(seatPaths.pin(bookingId), {failedAttemptIds: ['a', 'b', 'c', 'd']});
+
+    await assignDriver();
+
+    const {failedAttemptIds} = await backend.store.getRequired(seatPaths.pin(bookingId));
+    expect(failedAttemptIds).toEqual([]);
+  });
+
   test('pays the new driver', async () => {
     const {driver, departureId, newDriver, assignDriver} = await arrangeNewDriver();
     await withdrawDriverFromDepartures(backend.dependencies, driver.id);
