@@ -37,6 +37,12 @@ test('going online', async ({backend, openPhone}) => {
   await backend.bookDelivery(await backend.createRider(), {urgency: 'urgent'});
   await phone.expectText('Urgent delivery');
   await phone.capture('request', 'over-earnings');
+  await phone.press('Decline');
+  await phone.press('Account', 'tab');
+  await phone.press('Edit name');
+  await backend.bookRide(await backend.createRider());
+  await phone.expectText('New request');
+  await phone.capture('request', 'over-sheet');
 });
 
 test('pooled rides', async ({backend, openPhone}) => {

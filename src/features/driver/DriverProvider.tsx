@@ -1,7 +1,9 @@
 import {useEffect, useState, type ReactElement, type ReactNode} from 'react';
 import {useDependencies} from '@/di';
 import {useAccount} from '@/shared/account';
+import {SheetBannerContext} from '@/shared/design-system';
 import {useServices} from '@/shared/services';
+import {OfferBanner} from './components/offer/OfferBanner';
 import {OfferOverlay} from './components/offer/OfferOverlay';
 import {createDriverSession, DriverSessionContext} from './data/driverSession';
 import {useLocationPublishing} from './hooks/useLocationPublishing';
@@ -31,7 +33,7 @@ export function DriverProvider({children}: {children: ReactNode}): ReactElement 
 
   return (
     <DriverSessionContext value={session}>
-      {children}
+      <SheetBannerContext value={OfferBanner}>{children}</SheetBannerContext>
       {mode === 'driver' && <DriverModeLayer />}
     </DriverSessionContext>
   );

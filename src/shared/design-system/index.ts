@@ -25,7 +25,7 @@ export {BottomPanel} from './screens/BottomPanel';
 export {ConfirmDialog} from './screens/ConfirmDialog';
 export {DiscardGuard} from './screens/DiscardGuard';
 export {LightStatusBar, Screen, useBottomInset} from './screens/Screen';
-export {Sheet} from './screens/Sheet';
+export {Sheet, SheetBannerContext} from './screens/Sheet';
 export {EmptyState, Illustration} from './states/EmptyState';
 export {OfflineBanner} from './states/OfflineBanner';
 export {PagedList} from './states/PagedList';

@@ -69,6 +69,17 @@ test('a request vibrates and can be accepted over another screen', async () => {
   expect(device.haptics).toContain('incomingRequest');
 });
 
+test('a request that arrives under an open sheet is announced, and its banner closes the sheet', async () => {
+  await renderOnlineDriver(await backend.createDriver());
+  await press('Account', 'tab');
+  await press('Edit name');
+  await backend.bookRide(await backend.createRider());
+
+  await press(/^New request · ₦1,200/);
+
+  await waitFor(() => expect(screen.queryByText('Your name')).toBeNull());
+});
+
 test('a driver is not offered their own request', async () => {
   const driver = await backend.createDriver({balance: 500_000, fields: {mode: 'rider'}});
   await backend.bookDelivery(driver, {urgency: 'urgent'});

@@ -1,4 +1,12 @@
-import {useEffect, useState, type ReactElement, type ReactNode} from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useState,
+  type ComponentType,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, Modal, Pressable, StyleSheet} from 'react-native';
 import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
@@ -20,6 +28,9 @@ export interface SheetProps {
   children: ReactNode;
 }
 
+/** Drawn above every open sheet, whose native modal covers the rest of the app. */
+export const SheetBannerContext = createContext<ComponentType<{onCloseSheet(): void}> | null>(null);
+
 const SLIDE_DISTANCE = 80;
 
 function SheetContent({
@@ -31,6 +42,7 @@ function SheetContent({
   children,
 }: SheetProps): ReactElement {
   const {t} = useTranslation();
+  const Banner = useContext(SheetBannerContext);
   const {scrim} = usePalette();
   const insets = useSafeAreaInsets();
   const progress = useSharedValue(0);
@@ -67,6 +79,7 @@ function SheetContent({
           </BottomPanel>
         </Animated.View>
       </KeyboardAvoidingView>
+      {Banner && isOpen && <Banner onCloseSheet={onClose} />}
     </Animated.View>
   );
 }
