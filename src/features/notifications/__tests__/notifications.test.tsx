@@ -19,7 +19,7 @@ test('opening the list clears a bell with more than one page of unread notificat
   await Promise.all(Array.from({length: 12}, (_, index) => notifyUser(rider, `n${index}`, 'News')));
   await renderApp(rider);
 
-  await press('Notifications, 9 or more unread');
+  await press('Notifications, 5 or more unread');
   await waitFor(async () =>
     expect(await backend.store.count(queryUnreadNotifications(rider.id))).toBe(0),
   );

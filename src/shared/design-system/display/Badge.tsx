@@ -17,12 +17,14 @@ export function Badge(props: {label: string; tone: Tone; icon?: IconName}): Reac
   );
 }
 
+const MAX_SHOWN_COUNT = 5;
+
 /** An unread count. Its control states the count in its own accessibility label. */
 export function CountBadge({count}: {count: number}): ReactElement {
   return (
     <View style={[styles.count, {backgroundColor: usePalette().danger}]}>
       <AppText variant="badge" color="onPrimary">
-        {count > 9 ? '9+' : count}
+        {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
       </AppText>
     </View>
   );
