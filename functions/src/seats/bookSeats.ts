@@ -20,6 +20,7 @@ import type {Caller} from '../core/serverModule';
 import type {StoreTransaction} from '../core/StoreTransaction';
 import {createHold} from '../ledger/holds';
 import {assertNotSuspended} from '../users/guards';
+import {runInBookingQueue} from './bookingQueue';
 import {assertValidReferral} from './referrals';
 import {assertPassenger, changeSeatsLeft, type SeatContext} from './seatContext';
 import {notifyDriverOfBooking, notifyPassenger} from './seatNotifications';
@@ -129,9 +130,9 @@ async function saveNewBooking(
   notifyDriverOfBooking(context, updatedDeparture, booking, 'booked');
 }
 
-export function bookSeats(
+function commitBooking(
   {store, pushSender}: ServerDependencies,
-  {userId}: Caller,
+  userId: string,
   request: SeatBookingRequest,
 ): Promise<void> {
   const {bookingId, departureId, expectedTotal} = request;
@@ -163,4 +164,14 @@ export function bookSeats(
     }
     await saveNewBooking({transaction, pushSender}, departure, booking);
   });
+}
+
+export function bookSeats(
+  dependencies: ServerDependencies,
+  {userId}: Caller,
+  request: SeatBookingRequest,
+): Promise<void> {
+  return runInBookingQueue(dependencies.store, request.departureId, () =>
+    commitBooking(dependencies, userId, request),
+  );
 }

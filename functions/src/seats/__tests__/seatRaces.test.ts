@@ -2,6 +2,7 @@ import {ledgerPaths} from '@domain/documents/ledger';
 import type {UserAccount} from '@domain/documents/user';
 import {hasErrorCode} from '@domain/errors';
 import {DAY_MS, HOUR_MS} from '@domain/time';
+import type {ServerDependencies} from '../../core/dependencies';
 import {DocumentStore} from '../../core/DocumentStore';
 import {seedSeatBooking} from '../../../../dev/seed/departures';
 import {backend, collectOutcomes, setUpBackend} from '../../../../dev/testing/handlerBackend';
@@ -21,15 +22,21 @@ function createRiders(count: number) {
   return Promise.all(Array.from({length: count}, () => backend.createRider()));
 }
 
+/** The dependencies of another server instance, which has a booking queue of its own. */
+function createInstance(clock = backend.dependencies.clock): ServerDependencies {
+  return {...backend.dependencies, clock, store: new DocumentStore(backend.store.firestore, clock)};
+}
+
 /** Repeats the call with the same id after `contention`, as a user does who is told to try again. */
 async function bookUntilAnswered(
+  instance: ServerDependencies,
   passenger: UserAccount,
   departureId: string,
   bookingId = backend.store.createId(),
 ): Promise<unknown> {
-  return seedSeatBooking(backend.dependencies, passenger, departureId, {bookingId}).catch(error =>
+  return seedSeatBooking(instance, passenger, departureId, {bookingId}).catch(error =>
     hasErrorCode(error, 'contention')
-      ? bookUntilAnswered(passenger, departureId, bookingId)
+      ? bookUntilAnswered(instance, passenger, departureId, bookingId)
       : Promise.reject(error),
   );
 }
@@ -39,7 +46,7 @@ test('of two users who book the last seat, one is refused and not charged', asyn
   const riders = await createRiders(2);
 
   const outcomes = await collectOutcomes(
-    riders.map(rider => bookUntilAnswered(rider, departureId)),
+    riders.map(rider => bookUntilAnswered(createInstance(), rider, departureId)),
   );
 
   expect(outcomes).toEqual(['noSeatsLeft', 'ok']);
@@ -52,9 +59,10 @@ test('of two users who book the last seat, one is refused and not charged', asyn
 test('30 users booking 14 seats yield exactly 14 holds', async () => {
   const {departureId} = await arrangeOffer(backend, {seats: 14});
   const riders = await createRiders(30);
+  const instances = [createInstance(), createInstance()];
 
   const outcomes = await collectOutcomes(
-    riders.map(rider => bookUntilAnswered(rider, departureId)),
+    riders.map((rider, index) => bookUntilAnswered(instances[index % 2]!, rider, departureId)),
   );
 
   expect(outcomes).toEqual([...Array(16).fill('noSeatsLeft'), ...Array(14).fill('ok')]);
@@ -67,7 +75,7 @@ test('a booking that races the driver’s cancellation is refused or refunded', 
   const rider = await backend.createRider();
 
   const [[outcome]] = await Promise.all([
-    collectOutcomes([bookUntilAnswered(rider, departureId)]),
+    collectOutcomes([bookUntilAnswered(createInstance(), rider, departureId)]),
     backend.call(driver, 'cancelIntercityOffer', {departureId}),
   ]);
 
@@ -80,11 +88,10 @@ test('a booking that races the 48-hour job is refused or refunded', async () => 
   const rider = await backend.createRider();
   backend.advanceClock(DECISION_DELAY_MS);
   // The booking runs on an instance whose clock has not reached the deadline.
-  const clock = {now: () => backend.now - 1};
-  const store = new DocumentStore(backend.store.firestore, clock);
+  const instance = createInstance({now: () => backend.now - 1});
 
   const [[outcome]] = await Promise.all([
-    collectOutcomes([seedSeatBooking({...backend.dependencies, clock, store}, rider, departureId)]),
+    collectOutcomes([bookUntilAnswered(instance, rider, departureId)]),
     backend.runJob('applyDepartureDeadlines'),
   ]);
 
