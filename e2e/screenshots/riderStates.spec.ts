@@ -52,7 +52,7 @@ test('a campus without landmarks', async ({backend, openPhone}) => {
   await phone.capture('picker', 'no-landmarks');
 });
 
-test('long names, and screens that have not loaded', async ({backend, openPhone}) => {
+test('long names, online and offline', async ({backend, openPhone}) => {
   const rider = await backend.createRider({name: LONG_NAME, balance: 48_765_050});
   const driver = await backend.createDriver({name: LONG_NAME});
   const phone = await openPhone(rider);
@@ -78,4 +78,20 @@ test('long names, and screens that have not loaded', async ({backend, openPhone}
   await phone.press('Close');
   await phone.expectText('Stop sharing');
   await phone.capture('ride', 'still-shared');
+});
+
+test('a server that does not answer', async ({backend, openPhone}) => {
+  const {rider} = await backend.createRide('completed');
+  const phone = await openPhone(rider);
+  await phone.page.route('**/requestRide', route => route.abort());
+  await phone.press('New Hall → Faculty of Science');
+  await phone.press('Book Charter');
+  await phone.expectText('We couldn’t reach Oyenko');
+  await phone.capture('book-ride', 'error');
+
+  await phone.press('Back');
+  // A request that is never continued leaves each new listener without its first result.
+  await phone.page.route(/Listen\/channel/, () => undefined);
+  await phone.press('Activity', 'tab');
+  await phone.capture('activity', 'loading');
 });
