@@ -4,7 +4,8 @@ import {trackingPaths, type TrackingLink} from '@domain/documents/tracking';
 import {tripPaths, type Trip, type TripReference} from '@domain/documents/trip';
 import {OyenkoError} from '@domain/errors';
 import {queryTrackingLink} from '@domain/queries/tracking';
-import {DAY_MS, HOUR_MS, type EpochMs} from '@domain/time';
+import {DAY_MS} from '@domain/time';
+import {isTrackingLinkExpired} from '@domain/trackingRules';
 import type {ServerDependencies} from '../core/dependencies';
 import type {Caller} from '../core/serverModule';
 import {assertRequester, runTripTransaction} from '../trips/tripContext';
@@ -12,12 +13,7 @@ import {assertRequester, runTripTransaction} from '../trips/tripContext';
 const TOKEN_BYTE_COUNT = 16;
 /** Hexadecimal, because chat apps drop a trailing `-` or `_` from a link. */
 const TOKEN_PATTERN = /^[0-9a-f]{32}$/;
-const LIFETIME_AFTER_TRIP_MS = HOUR_MS;
 const DOCUMENT_LIFETIME_MS = 2 * DAY_MS;
-
-function isLinkExpired({endedAt}: Trip, now: EpochMs): boolean {
-  return endedAt !== null && now >= endedAt + LIFETIME_AFTER_TRIP_MS;
-}
 
 function getLinkUrl({settings}: ServerDependencies, {token}: TrackingLink): string {
   return `${settings.functionsBaseUrl}/trackTrip?token=${token}`;
@@ -52,7 +48,9 @@ export async function getTrackingLink(
   const trip = await store.getRequired(tripPaths.trip(reference));
   assertRequester(trip, userId);
   const link = await store.get(trackingPaths.link(trip.id));
-  return {url: link && !isLinkExpired(trip, clock.now()) ? getLinkUrl(dependencies, link) : null};
+  return {
+    url: link && !isTrackingLinkExpired(trip, clock.now()) ? getLinkUrl(dependencies, link) : null,
+  };
 }
 
 export async function revokeTrackingLink(
@@ -74,5 +72,5 @@ export async function findTrackedTrip(
   }
   const [link] = await store.query(queryTrackingLink(token));
   const trip = link ? await store.get(tripPaths.trip(link)) : null;
-  return trip && !isLinkExpired(trip, clock.now()) ? trip : null;
+  return trip && !isTrackingLinkExpired(trip, clock.now()) ? trip : null;
 }
