@@ -18,13 +18,13 @@ export const MAX_EVENT_LEAD_MS = 365 * DAY_MS;
 /** The longest time between a shuttle's departure and its event's start, in either direction. */
 export const MAX_SHUTTLE_OFFSET_MS = 12 * HOUR_MS;
 export const SHUTTLE_DECISION_LEAD_MS = 48 * HOUR_MS;
-export const FREE_CANCELLATION_LEAD_MS = 24 * HOUR_MS;
+const FREE_CANCELLATION_LEAD_MS = 24 * HOUR_MS;
 export const DEPARTURE_TIMEOUT_MS = 6 * HOUR_MS;
 export const JOURNEY_TIMEOUT_MS = 24 * HOUR_MS;
 export const NO_SHOW_RELEASE_DELAY_MS = 24 * HOUR_MS;
 
 export const GROUP_SEAT_COUNT = 3;
-export const DISCOUNT_PERCENT = 10;
+const DISCOUNT_PERCENT = 10;
 const MAX_DISCOUNT_PERCENT = 20;
 
 export function describeSeatRoute({origin, destination}: SeatRoute): string {

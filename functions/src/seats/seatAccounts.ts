@@ -1,5 +1,4 @@
 import {seatPaths} from '@domain/documents/seats';
-import type {DriverSummary, PartySummary} from '@domain/documents/user';
 import {
   queryActiveDepartures,
   queryDriverBookings,
@@ -9,11 +8,10 @@ import {
 import {isAwaitingDeparture} from '@domain/seatRules';
 import type {ServerDependencies} from '../core/dependencies';
 import {processMatches} from '../core/processMatches';
+import {anonymizeDriver, DELETED_PARTY} from '../users/deletedParties';
 import {cancelDeparture} from './departureEndings';
 import {runDepartureTransaction} from './seatContext';
 import {replaceShuttleDriver} from './shuttleDrivers';
-
-const ERASED_PARTY: PartySummary = {name: 'Deleted user', rating: {starTotal: 0, count: 0}};
 
 /**
  * Call after a suspension has committed. Offers are cancelled and refunded, shuttles wait for a new
@@ -37,23 +35,19 @@ export function withdrawDriverFromDepartures(
   );
 }
 
-function eraseDriver(driver: DriverSummary | null): DriverSummary | null {
-  return driver && {...ERASED_PARTY, vehicle: {...driver.vehicle, plate: ''}};
-}
-
 /** Removes the user's name, rating, plate and PINs from ended bookings and departures. */
 export async function eraseSeatIdentity(
   {store}: ServerDependencies,
   userId: string,
 ): Promise<void> {
   await processMatches(store, queryPassengerBookings(userId), async ({id}) => {
-    await store.update(seatPaths.booking(id), {passenger: ERASED_PARTY, referralCode: null});
+    await store.update(seatPaths.booking(id), {passenger: DELETED_PARTY, referralCode: null});
     await store.delete(seatPaths.pin(id));
   });
   await processMatches(store, queryDriverBookings(userId), ({id, driver}) =>
-    store.update(seatPaths.booking(id), {driver: eraseDriver(driver)}),
+    store.update(seatPaths.booking(id), {driver: anonymizeDriver(driver)}),
   );
   await processMatches(store, queryEndedDepartures(userId), ({id, driver}) =>
-    store.update(seatPaths.departure(id), {driver: eraseDriver(driver)}),
+    store.update(seatPaths.departure(id), {driver: anonymizeDriver(driver)}),
   );
 }
