@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {Departure, DepartureState} from '@domain/documents/seats';
 import {Badge, type Tone} from '@/shared/design-system';
 
-const FEW_SEATS = 2;
+const LOW_SEAT_COUNT = 2;
 
 const STATE_TONES: Record<DepartureState, Tone> = {
   open: 'blue',
@@ -19,7 +19,7 @@ export function SeatsLeftBadge({seatsLeft}: {seatsLeft: number}): ReactElement {
   if (seatsLeft === 0) {
     return <Badge tone="neutral" label={t('state.full')} />;
   }
-  const tone = seatsLeft <= FEW_SEATS ? 'orange' : 'green';
+  const tone = seatsLeft <= LOW_SEAT_COUNT ? 'orange' : 'green';
   return <Badge tone={tone} label={t('seatsLeft', {count: seatsLeft})} />;
 }
 

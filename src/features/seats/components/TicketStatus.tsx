@@ -6,19 +6,19 @@ import {useFormatters} from '@/shared/formatting';
 import {useDeadlineText} from '../hooks/useDeadlineText';
 import {useMinimumText} from '../hooks/useMinimumText';
 
-const STATUS_LOOKS = {
+const STATUS_STYLES = {
   booked: ['ticket-confirmation-outline', 'green'],
   awaitingMinimum: ['timer-sand', 'yellow'],
   confirmed: ['check-circle-outline', 'green'],
   boarded: ['seat-passenger', 'blue'],
-  leftBehind: ['bus-alert', 'orange'],
+  departed: ['bus-alert', 'orange'],
   completed: ['flag-checkered', 'green'],
   noShow: ['clock-alert-outline', 'orange'],
   cancelled: ['close-circle-outline', 'red'],
   disputed: ['scale-balance', 'yellow'],
 } satisfies Record<string, [IconName, Tone]>;
 
-type Status = keyof typeof STATUS_LOOKS;
+type Status = keyof typeof STATUS_STYLES;
 
 interface TicketStatusProps {
   booking: SeatBooking;
@@ -37,7 +37,7 @@ export function TicketStatus({booking, departure}: TicketStatusProps): ReactElem
       return ['boarded', t('ticket.boardedBody')];
     }
     if (departure?.state === 'departed') {
-      return ['leftBehind', t('ticket.leftBehindBody')];
+      return ['departed', t('ticket.departedBody')];
     }
     if (departure?.kind === 'shuttle' && departure.state === 'open') {
       return ['awaitingMinimum', `${describeMinimum(departure)}.`];
@@ -62,7 +62,7 @@ export function TicketStatus({booking, departure}: TicketStatusProps): ReactElem
   }
 
   const [status, body] = state === 'held' ? describeHeldBooking() : describeEndedBooking();
-  const [icon, tone] = STATUS_LOOKS[status];
+  const [icon, tone] = STATUS_STYLES[status];
   return (
     <Row aria-live="polite" gap="md">
       <IconTile name={icon} tone={tone} size={52} />

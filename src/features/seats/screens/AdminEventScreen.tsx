@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {Campus} from '@domain/documents/campus';
 import {seatPaths, type CampusEvent} from '@domain/documents/seats';
 import {queryEventShuttles} from '@domain/queries/seats';
+import {PendingScreen} from '@/shared/components';
 import {
   AppText,
   Button,
@@ -20,7 +21,6 @@ import {useAppNavigation, type ScreenProps} from '@/shared/navigation';
 import {useServices} from '@/shared/services';
 import {AdminShuttleCard} from '../components/AdminShuttleCard';
 import {CancelButton} from '../components/CancelButton';
-import {PendingScreen} from '../components/PendingScreen';
 
 function CancelEventButton({event}: {event: CampusEvent}): ReactElement {
   const {t} = useTranslation('seats');

@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {campusPaths, type Campus} from '@domain/documents/campus';
+import {PendingScreen} from '@/shared/components';
 import {Button, CardsSkeleton, PagedList, Screen} from '@/shared/design-system';
 import {useDocument} from '@/shared/firebase';
 import {useFormatters} from '@/shared/formatting';
 import {useAppNavigation, type ScreenProps} from '@/shared/navigation';
 import {EventCard} from '../components/EventCard';
-import {PendingScreen} from '../components/PendingScreen';
 import {useUpcomingEvents} from '../hooks/useUpcomingEvents';
 
 const CARD_HEIGHTS = [160, 160, 160];

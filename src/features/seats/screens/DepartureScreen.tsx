@@ -4,6 +4,7 @@ import {seatPaths, type Departure} from '@domain/documents/seats';
 import {queryPassengerList} from '@domain/queries/seats';
 import {isAwaitingDeparture, sumSeatFares} from '@domain/seatRules';
 import {useAccount} from '@/shared/account';
+import {PendingScreen} from '@/shared/components';
 import {
   DetailRow,
   EmptyState,
@@ -19,7 +20,6 @@ import {CancelOfferButton, CompleteButton, DepartButton} from '../components/Dep
 import {DepartureStateBadge} from '../components/DepartureBadges';
 import {DepartureCard} from '../components/DepartureCard';
 import {PassengerList} from '../components/PassengerList';
-import {PendingScreen} from '../components/PendingScreen';
 import {ReportPassengerButton} from '../components/ReportPassengerButton';
 import {SeatOccupancy} from '../components/SeatOccupancy';
 import {useMinimumText} from '../hooks/useMinimumText';

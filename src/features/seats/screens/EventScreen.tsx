@@ -4,7 +4,7 @@ import {seatPaths, type CampusEvent, type Shuttle} from '@domain/documents/seats
 import {queryEventShuttles} from '@domain/queries/seats';
 import {GROUP_SEAT_COUNT, isOnSale} from '@domain/seatRules';
 import {MINUTE_MS} from '@domain/time';
-import {FareBreakdown} from '@/shared/components';
+import {FareBreakdown, PendingScreen} from '@/shared/components';
 import {
   AppText,
   CardsSkeleton,
@@ -19,7 +19,6 @@ import {useNow} from '@/shared/services';
 import {CancellationTerms} from '../components/CancellationTerms';
 import {EventLayout} from '../components/EventLayout';
 import {OwnReferralCard} from '../components/OwnReferralCard';
-import {PendingScreen} from '../components/PendingScreen';
 import {ReferralField} from '../components/ReferralField';
 import {SeatCountStepper, SeatOrderFooter} from '../components/SeatOrderControls';
 import {ShuttleOption} from '../components/ShuttleOption';
