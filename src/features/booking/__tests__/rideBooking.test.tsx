@@ -3,7 +3,7 @@ import {campusPaths} from '@domain/documents/campus';
 import {userPaths} from '@domain/documents/user';
 import {DEFAULT_POSITION, FakeDevice} from '../../../../dev/appFakes/FakeDevice';
 import {createEmptyCampus} from '../../../../dev/testing/emptyCampus';
-import {loseNextReply} from '../../../../dev/testing/screens/lostReply';
+import {loseNextReply} from '../../../../dev/testing/screens/networkFailures';
 import {
   backend,
   enterText,

@@ -1,7 +1,7 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {tripPaths} from '@domain/documents/trip';
 import {userPaths} from '@domain/documents/user';
-import {loseNextReply} from '../../../../dev/testing/screens/lostReply';
+import {failNextCall, loseNextReply} from '../../../../dev/testing/screens/networkFailures';
 import {
   backend,
   enterText,
@@ -172,4 +172,30 @@ test('the receipt of a ride that has just ended can stop its tracking link', asy
 
   await screen.findByText(/Sharing stopped/);
   expect(await backend.call(rider, 'getTrackingLink', trip)).toEqual({url: null});
+});
+
+test('the status heading is an Android live region', async () => {
+  const {rider} = await backend.createRide('requested');
+
+  await renderApp(rider);
+
+  expect(await screen.findByText('Finding your driver')).toHaveProp(
+    'accessibilityLiveRegion',
+    'polite',
+  );
+});
+
+test('the cancel dialog reopens without the error of an earlier attempt', async () => {
+  const {rider} = await backend.createRide('requested');
+  await renderApp(rider);
+  await press('Cancel');
+  await press('Plans changed', 'radio');
+  failNextCall('cancelTrip');
+  await press('Cancel ride');
+  await screen.findByText(/We couldn’t reach Oyenko/);
+
+  await press('Keep my ride');
+  await press('Cancel');
+
+  expect(await screen.findByRole('button', {name: 'Cancel ride'})).toBeOnTheScreen();
 });

@@ -10,6 +10,7 @@ export interface AppTextProps extends TextProps {
   align?: 'center' | 'right';
   /** Takes the remaining width of a row, and wraps in it. */
   fill?: boolean;
+  'aria-live'?: 'polite' | 'assertive';
 }
 
 const DEFAULT_COLORS: Partial<Record<TextVariant, ColorName>> = {
@@ -31,11 +32,14 @@ export function AppText({
   align,
   fill,
   style,
+  'aria-live': liveRegion,
   ...textProps
 }: AppTextProps): ReactElement {
   const colorStyle = {color: getColor(usePalette(), color)};
   return (
     <Text
+      // Unlike `View`, `Text` does not map `aria-live` to the native prop.
+      accessibilityLiveRegion={liveRegion}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[styles[variant], colorStyle, align && styles[align], fill && styles.fill, style]}
       {...textProps}

@@ -50,7 +50,12 @@ export function PickerField(props: PickerFieldProps): ReactElement {
         onPress={onPress}
         style={[styles.box, messages.error !== undefined && styles.invalid]}>
         {icon && <Icon name={icon} size={20} color="muted" />}
-        <AppText fill variant="input" color={value ? 'heading' : 'muted'} numberOfLines={2}>
+        <AppText
+          fill
+          variant="input"
+          color={value ? 'heading' : 'muted'}
+          numberOfLines={2}
+          style={{paddingVertical: space.sm}}>
           {value ?? placeholder}
         </AppText>
         <Icon name="chevron-down" color="muted" />

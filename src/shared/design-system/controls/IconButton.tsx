@@ -86,7 +86,12 @@ const useStyles = createThemedStyles(palette => ({
   },
   plain: {},
   filled: {backgroundColor: palette.fill},
-  floating: {backgroundColor: palette.card, boxShadow: elevations.floating},
+  floating: {
+    borderWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.card,
+    boxShadow: elevations.floating,
+  },
   primary: {backgroundColor: palette.primary},
   disabled: {opacity: 0.4},
   badge: {position: 'absolute', top: -2, right: -2},

@@ -24,6 +24,14 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
   const {isOpen, title, body, confirmLabel, dismissLabel, onConfirm, onClose} = props;
   const {t} = useTranslation();
   const variant = props.isDestructive ? 'danger' : 'primary';
+
+  function dismissDialog(): void {
+    if (typeof onConfirm !== 'function') {
+      onConfirm.clearError();
+    }
+    onClose();
+  }
+
   const footer = (
     <>
       {typeof onConfirm === 'function' ? (
@@ -38,11 +46,11 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
           onPress={async () => (await onConfirm.run()) && onClose()}
         />
       )}
-      <Button label={dismissLabel ?? t('cancel')} variant="secondary" onPress={onClose} />
+      <Button label={dismissLabel ?? t('cancel')} variant="secondary" onPress={dismissDialog} />
     </>
   );
   return (
-    <Sheet isOpen={isOpen} title={title} onClose={onClose} footer={footer}>
+    <Sheet isOpen={isOpen} title={title} onClose={dismissDialog} footer={footer}>
       {body !== undefined && <AppText>{body}</AppText>}
       {props.children}
     </Sheet>
