@@ -1,4 +1,4 @@
-import {setTimeout} from 'node:timers';
+import {setTimeout} from 'node:timers/promises';
 import express, {type Router} from 'express';
 import {formatMoney} from '@domain/money';
 import type {FakeCharge, FakePaystack} from './FakePaystack';
@@ -63,7 +63,9 @@ export function createCheckoutRouter(paystack: FakePaystack): Router {
       paystack.payCharge(reference);
     } else if (choice === 'later' && status !== 'success') {
       paystack.updateCharge(reference, {status: 'ongoing', channel: 'bank_transfer'});
-      setTimeout(() => paystack.payCharge(reference), PAY_LATER_DELAY_MS).unref();
+      void setTimeout(PAY_LATER_DELAY_MS, null, {ref: false}).then(() =>
+        paystack.payCharge(reference),
+      );
     } else if (choice === 'decline' && status !== 'success') {
       paystack.updateCharge(reference, {status: 'failed'});
     }

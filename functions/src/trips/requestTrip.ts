@@ -1,6 +1,6 @@
 import type {CallableRequest} from '@domain/callables';
 import type {TripBookingRequest} from '@domain/callables/trips';
-import {campusPaths, toLandmarkSummary, type LandmarkSummary} from '@domain/documents/campus';
+import {campusPaths} from '@domain/documents/campus';
 import {ledgerPaths} from '@domain/documents/ledger';
 import {
   tripPaths,
@@ -16,6 +16,7 @@ import {calculateDeliveryFare, calculateRideFare, isGuestSurchargeDue} from '@do
 import {getRoadDistanceKm} from '@domain/geography';
 import {abbreviateName} from '@domain/text';
 import {MAX_ACTIVE_TRIPS, needsStartPin, PIN_LENGTH, REQUEST_TIMEOUT_MS} from '@domain/tripRules';
+import {loadActiveLandmark} from '../campuses/loadActiveLandmark';
 import type {ServerDependencies} from '../core/dependencies';
 import {createRandomDigits} from '../core/randomDigits';
 import {consumeRateLimit, getRateLimitPath} from '../core/rateLimits';
@@ -30,18 +31,6 @@ import {publishTripRequest, writeTripActivity} from './tripProjections';
 type TripDetails = RideDetails | DeliveryDetails;
 
 const RECENT_RIDE_COUNT = 3;
-
-async function getActiveLandmark(
-  transaction: StoreTransaction,
-  campusId: string,
-  landmarkId: string,
-): Promise<LandmarkSummary> {
-  const landmark = await transaction.get(campusPaths.landmark(campusId, landmarkId));
-  if (!landmark?.isActive) {
-    throw new OyenkoError('landmarkUnavailable', `Landmark ${landmarkId} is missing or inactive.`);
-  }
-  return toLandmarkSummary(landmark);
-}
 
 function assertBelowActiveLimit(user: UserAccount, kind: TripKind): void {
   const activeCount = user.activeTrips.filter(trip => trip.kind === kind).length;
@@ -59,8 +48,8 @@ async function buildTrip(
 ): Promise<Trip> {
   const {now} = transaction;
   const campus = await transaction.getRequired(campusPaths.campus(user.campusId));
-  const pickup = await getActiveLandmark(transaction, campus.id, pickupId);
-  const dropoff = await getActiveLandmark(transaction, campus.id, dropoffId);
+  const pickup = await loadActiveLandmark(transaction, campus.id, pickupId);
+  const dropoff = await loadActiveLandmark(transaction, campus.id, dropoffId);
   const distanceKm = getRoadDistanceKm(pickup, dropoff, campus.roadDistanceFactor);
   const terms = {
     tariff: campus.tariff,
