@@ -58,7 +58,7 @@ export function getCancellationFee(trip: Trip, now: EpochMs): MinorUnits {
   if (trip.acceptedAt === null) {
     return 0;
   }
-  const isDriverLate = trip.arrivalVerifiedAt === null && now >= trip.acceptedAt + LATE_DRIVER_MS;
+  const isDriverLate = (trip.arrivalVerifiedAt ?? now) >= trip.acceptedAt + LATE_DRIVER_MS;
   return isDriverLate ? 0 : getCappedFee(trip);
 }
 

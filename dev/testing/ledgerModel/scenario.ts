@@ -24,6 +24,7 @@ export interface ModelTrip extends ModelBooking {
   reference: TripReference;
   state: DriverState;
   acceptedAt?: number;
+  arrivedAt?: number;
   deadlineAt: number;
 }
 

@@ -60,6 +60,7 @@ export const driveTrip: Operation = async (scenario, choose) => {
   trip.state = choose([...laterStates, 'completed'] as const)!;
   trip.driver ??= freeDriver!;
   trip.acceptedAt ??= time.now;
+  trip.arrivedAt ??= trip.state === 'accepted' ? undefined : time.now;
   trip.deadlineAt =
     trip.state === 'in_progress' ? time.now + 3 * HOUR_MS : trip.acceptedAt + 30 * MINUTE_MS;
   await backend.driveTrip(trip.driver, trip.reference, trip.state);
@@ -70,8 +71,9 @@ export const driveTrip: Operation = async (scenario, choose) => {
   return true;
 };
 
-function getCancellationFee({time, unit}: Scenario, {state, acceptedAt = 0}: ModelTrip): number {
-  const isDriverLate = state === 'accepted' && time.now >= acceptedAt + 10 * MINUTE_MS;
+function getCancellationFee({time, unit}: Scenario, trip: ModelTrip): number {
+  const {state, acceptedAt = 0, arrivedAt = time.now} = trip;
+  const isDriverLate = arrivedAt >= acceptedAt + 10 * MINUTE_MS;
   return state === 'requested' || isDriverLate ? 0 : CANCELLATION_FEE_UNITS * unit;
 }
 

@@ -67,6 +67,16 @@ describe('the rider cancels', () => {
     expect(await backend.getBalances(rider)).toEqual(FULLY_REFUNDED);
   });
 
+  test('without a fee when the driver arrived more than 10 minutes after accepting', async () => {
+    const {rider, driver, trip} = await backend.createRide('accepted');
+    backend.advanceClock(11 * MINUTE_MS);
+    await backend.driveTrip(driver, trip, 'arriving');
+
+    await cancelTrip(rider, trip);
+
+    expect(await backend.getBalances(rider)).toEqual(FULLY_REFUNDED);
+  });
+
   test('without a fee on a cash ride', async () => {
     const {rider, trip} = await backend.createRide('accepted', {paymentMethod: 'cash'});
 
