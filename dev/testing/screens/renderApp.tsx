@@ -17,6 +17,7 @@ import {
   TestMapCanvas,
   TestSafeAreaRoot,
 } from './componentFakes';
+import {recoverCorruptedStream} from './streamRecovery';
 
 export interface RenderedApp {
   device: FakeDevice;
@@ -30,14 +31,17 @@ export interface RenderedApp {
 /** The current test's backend, with a campus of its own. */
 export let backend: TestBackend;
 let renderedApps: RenderedApp[] = [];
+let testEnd: AbortController;
 
 /** Call once at the top of a screen test file. */
 export function setUpScreenTests(): void {
   setLogLevel('silent');
   beforeEach(async () => {
+    testEnd = new AbortController();
     backend = await createSharedBackend();
   });
   afterEach(async () => {
+    testEnd.abort();
     cleanup();
     await Promise.all(renderedApps.map(app => deleteApp(app.dependencies.firebase.auth.app)));
     renderedApps = [];
@@ -91,6 +95,8 @@ export async function renderApp(
     },
   };
   renderedApps.push(app);
+  const {firestore} = dependencies.firebase;
+  void recoverCorruptedStream(firestore, device.isConnected.getSnapshot, testEnd.signal);
   if (user) {
     await signInWithCustomToken(dependencies.firebase.auth, await backend.createSignInToken(user));
   }
