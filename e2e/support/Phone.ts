@@ -7,6 +7,8 @@ const SCREEN_SIZES = [
   {directory: 'build/screenshots', width: 390, height: 844},
 ];
 const ANIMATION_MS = 250;
+// Approximates a phone's 130% font scale. Icons and map labels keep their size there too.
+const LARGE_TEXT_CSS = `:is([dir='auto'], input, textarea):not([style*='font-family'], [data-testid='map'] *, [dir='auto'] *) {zoom: 1.3}`;
 
 type Role = Parameters<Page['getByRole']>[0];
 
@@ -53,7 +55,10 @@ export class Phone {
     expect(seriousViolations).toEqual([]);
   }
 
-  /** Writes `<screen>-<state>-<theme>.png` for both themes, and again at 360 × 640 in `small/`. */
+  /**
+   * Writes `<screen>-<state>-<theme>.png` for both themes, again at 360 × 640 in `small/`, and once
+   * with large text in `large-text/`.
+   */
   async capture(screenName: string, stateName: string) {
     for (const {directory, width, height} of SCREEN_SIZES) {
       await this.page.setViewportSize({width, height});
@@ -64,5 +69,10 @@ export class Phone {
         await this.page.screenshot({path, animations: 'disabled'});
       }
     }
+    const largeTextStyle = await this.page.addStyleTag({content: LARGE_TEXT_CSS});
+    await this.page.waitForTimeout(ANIMATION_MS);
+    const path = `build/screenshots/large-text/${screenName}-${stateName}-light.png`;
+    await this.page.screenshot({path, animations: 'disabled'});
+    await largeTextStyle.evaluate(element => element.remove());
   }
 }
