@@ -33,7 +33,7 @@ function flushSnapshotsPeriodically(clients: FirebaseClients): void {
   }, SNAPSHOT_FLUSH_INTERVAL_MS);
 }
 
-export function connectToEmulators(connection: EmulatorConnection): FirebaseClients {
+export function createEmulatorClients(connection: EmulatorConnection): FirebaseClients {
   const {appName, host, ports, persistence} = connection;
   const app = initializeApp({projectId: PROJECT_ID, apiKey: 'demo-key'}, appName);
   const auth = initializeAuth(app, {persistence});
@@ -42,6 +42,12 @@ export function connectToEmulators(connection: EmulatorConnection): FirebaseClie
   connectAuthEmulator(auth, `http://${host}:${ports.auth}`, {disableWarnings: true});
   connectFirestoreEmulator(firestore, host, ports.firestore);
   connectFunctionsEmulator(functions, host, ports.functions);
-  flushSnapshotsPeriodically({auth, firestore, functions});
   return {auth, firestore, functions};
+}
+
+/** The clients of a whole app, whose listeners can lose their permission. */
+export function connectToEmulators(connection: EmulatorConnection): FirebaseClients {
+  const clients = createEmulatorClients(connection);
+  flushSnapshotsPeriodically(clients);
+  return clients;
 }

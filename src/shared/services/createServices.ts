@@ -1,6 +1,7 @@
-import type {AppDependencies} from '@/di';
+import type {AppDependencies, DevicePosition} from '@/di';
 import {ResourceRegistry} from '../firebase/ResourceRegistry';
 import {ServerClient} from '../firebase/ServerClient';
+import {ObservableValue} from '../state/ObservableValue';
 import {LocalStore} from '../storage/LocalStore';
 import {SnapshotCache} from '../storage/SnapshotCache';
 import {ConnectionMonitor} from './ConnectionMonitor';
@@ -13,6 +14,8 @@ export interface AppServices {
   connection: ConnectionMonitor;
   server: ServerClient;
   resources: ResourceRegistry;
+  /** The position that any screen read last. */
+  lastPosition: ObservableValue<DevicePosition | null>;
 }
 
 export function createServices(dependencies: AppDependencies): AppServices {
@@ -30,5 +33,6 @@ export function createServices(dependencies: AppDependencies): AppServices {
       {firestore, clock, crashReporter},
       new SnapshotCache(localStore),
     ),
+    lastPosition: new ObservableValue<DevicePosition | null>(null),
   };
 }

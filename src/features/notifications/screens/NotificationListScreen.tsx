@@ -1,4 +1,4 @@
-import {useEffect, useState, type ReactElement} from 'react';
+import {useDeferredValue, useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useIsFocused} from '@react-navigation/native';
 import {queryNotifications} from '@domain/queries/notifications';
@@ -14,7 +14,8 @@ import {useMarkNotificationRead, useUnreadNotifications} from '../hooks/useInbox
 function useMarkAllRead(): ReadonlySet<string> {
   const {data: unread, isStale} = useUnreadNotifications();
   const markRead = useMarkNotificationRead();
-  const isFocused = useIsFocused();
+  // False in the first render, so that the writes do not delay the list's first frame.
+  const isFocused = useDeferredValue(useIsFocused(), false);
   const isAppActive = useIsAppActive();
   const [markedIds, setMarkedIds] = useState<ReadonlySet<string>>(new Set());
   // Marking one page brings the next one into the query, until none is left.
