@@ -73,6 +73,6 @@ export class Phone {
     await this.page.waitForTimeout(ANIMATION_MS);
     const path = `build/screenshots/large-text/${screenName}-${stateName}-light.png`;
     await this.page.screenshot({path, animations: 'disabled'});
-    await largeTextStyle.evaluate(element => element.remove());
+    await largeTextStyle.evaluate((element: Element) => element.remove());
   }
 }
