@@ -69,10 +69,17 @@ export class Phone {
         await this.page.screenshot({path, animations: 'disabled'});
       }
     }
-    const largeTextStyle = await this.page.addStyleTag({content: LARGE_TEXT_CSS});
+    await this.setExtraCss(LARGE_TEXT_CSS);
     await this.page.waitForTimeout(ANIMATION_MS);
     const path = `build/screenshots/large-text/${screenName}-${stateName}-light.png`;
     await this.page.screenshot({path, animations: 'disabled'});
-    await largeTextStyle.evaluate((element: Element) => element.remove());
+    await this.setExtraCss('');
+  }
+
+  /** An adopted style sheet, because the tracking page's security policy blocks `<style>` tags. */
+  private setExtraCss(css: string): Promise<void> {
+    return this.page.evaluate(async text => {
+      document.adoptedStyleSheets = [await new CSSStyleSheet().replace(text)];
+    }, css);
   }
 }
