@@ -1,25 +1,9 @@
 import {campusPaths} from '../../domain/documents/campus';
 import {createImagePick} from '../../dev/seed/images';
 import {createPinAttempt} from '../../dev/seed/trips';
-import {readSignInCode} from '../../dev/testing/sharedBackend';
-import type {TestBackend} from '../../dev/testing/TestBackend';
 import {expect, test} from '../support/fixtures';
 import type {Phone} from '../support/Phone';
-
-async function signUpAsStudent(phone: Phone, backend: TestBackend) {
-  const address = `${backend.store.createId().toLowerCase()}@oyenko.example`;
-  await phone.press('E-mail', 'radio');
-  await phone.enterText('E-mail address', address);
-  await phone.press('Send code');
-  await phone.expectText('Enter your code');
-  await phone.enterText('6-digit code', (await readSignInCode(address))!);
-  await phone.enterText('Full name', 'Musa Ibrahim');
-  await phone.press('Campus');
-  await phone.press(backend.campus.name, 'radio');
-  await phone.enterText('Matric number', '209 999 003');
-  await phone.press('Create account');
-  await phone.expectText('Where to, Musa?');
-}
+import {signUpAsStudent} from '../support/signUpAsStudent';
 
 async function addPhoto(phone: Phone, label: string, kind: 'licence' | 'vehicle') {
   await phone.page.evaluate(
@@ -49,7 +33,7 @@ test('a new student is verified, is approved to drive and completes a first ride
 }) => {
   const student = await openPhone(null);
   const admin = await openPhone(await backend.createAdmin());
-  await signUpAsStudent(student, backend);
+  await signUpAsStudent(student, backend, 'Musa Ibrahim', '209 999 003');
 
   await test.step('the admin verifies the ID', async () => {
     await admin.press('Account', 'tab');

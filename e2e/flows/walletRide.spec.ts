@@ -1,28 +1,12 @@
 import {postLedgerRow} from '../../functions/src/ledger/wallets';
-import {readSignInCode} from '../../dev/testing/sharedBackend';
 import type {TestBackend} from '../../dev/testing/TestBackend';
 import {expect, test} from '../support/fixtures';
 import type {Phone} from '../support/Phone';
+import {signUpAsStudent} from '../support/signUpAsStudent';
 
 const MAIN_GATE = {lat: 6.5177, lng: 3.38517};
 const NEW_HALL = {lat: 6.51983, lng: 3.39244};
 const FACULTY_OF_SCIENCE = {lat: 6.51525, lng: 3.39937};
-
-async function signUp(phone: Phone, backend: TestBackend) {
-  const address = `${backend.store.createId().toLowerCase()}@oyenko.example`;
-  await phone.press('E-mail', 'radio');
-  await phone.enterText('E-mail address', address);
-  await phone.press('Send code');
-  await phone.expectText('Enter your code');
-  await phone.enterText('6-digit code', (await readSignInCode(address))!);
-  await phone.enterText('Full name', 'Ada Okafor');
-  await phone.press('Campus');
-  await phone.press(backend.campus.name, 'radio');
-  await phone.enterText('Matric number', '239999001');
-  await phone.press('Create account');
-  await phone.expectText('Where to, Ada?');
-  return {id: (await backend.dependencies.auth.getUserByEmail(address)).uid};
-}
 
 function creditWallet(backend: TestBackend, userId: string, amount: number) {
   return backend.store.runTransaction(transaction =>
@@ -50,7 +34,7 @@ test('a new user takes a wallet ride, and the held fare reaches the driver', asy
 }) => {
   const driver = await backend.createDriver();
   const [riderPhone, driverPhone] = await Promise.all([openPhone(null), openPhone(driver)]);
-  const rider = await signUp(riderPhone, backend);
+  const rider = await signUpAsStudent(riderPhone, backend, 'Ada Okafor', '239999001');
   await creditWallet(backend, rider.id, 500_000);
   await driverPhone.setPosition(MAIN_GATE);
   await driverPhone.press('Go online');
